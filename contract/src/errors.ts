@@ -1,0 +1,9 @@
+import {z} from 'zod';
+
+/** The body of every 4xx and 5xx response. */
+export const errorResponseSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+});
+
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

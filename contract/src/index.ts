@@ -1,0 +1,6 @@
+export * from './chains';
+export * from './errors';
+export * from './foldText';
+export * from './places';
+export * from './recognition';
+export * from './route';

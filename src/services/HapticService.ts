@@ -1,0 +1,4 @@
+export interface HapticService {
+  /** One short vibration. */
+  signalSuccess(): void;
+}

@@ -1,0 +1,6 @@
+export interface LinkService {
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): Promise<void>;
+  /** Rejects if no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+}

@@ -1,0 +1,14 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rectangle extends Size {
+  x: number;
+  y: number;
+}
