@@ -1,0 +1,42 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  moveFile,
+  readFile,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+
+import type {SnapshotService} from '../SnapshotService';
+import {deleteIfExists} from './deleteIfExists';
+
+const CURRENT_PATH = `${DocumentDirectoryPath}/snapshot.json`;
+const PREVIOUS_PATH = `${DocumentDirectoryPath}/snapshot.previous.json`;
+const PARTIAL_PATH = `${DocumentDirectoryPath}/snapshot.partial.json`;
+
+export const snapshotService: SnapshotService = {
+  async readSnapshot(): Promise<string | null> {
+    for (const path of [CURRENT_PATH, PREVIOUS_PATH]) {
+      if (await exists(path)) {
+        return readFile(path, 'utf8');
+      }
+    }
+    return null;
+  },
+
+  async writeSnapshot(serializedState: string): Promise<void> {
+    await writeFile(PARTIAL_PATH, serializedState, 'utf8');
+    // moveFile does not overwrite on iOS, so the old snapshot stays readable at PREVIOUS_PATH meanwhile.
+    if (await exists(CURRENT_PATH)) {
+      await deleteIfExists(PREVIOUS_PATH);
+      await moveFile(CURRENT_PATH, PREVIOUS_PATH);
+    }
+    await moveFile(PARTIAL_PATH, CURRENT_PATH);
+    await deleteIfExists(PREVIOUS_PATH);
+  },
+
+  async deleteSnapshot(): Promise<void> {
+    for (const path of [PARTIAL_PATH, PREVIOUS_PATH, CURRENT_PATH]) {
+      await deleteIfExists(path);
+    }
+  },
+};
