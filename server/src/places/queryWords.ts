@@ -1,0 +1,69 @@
+import {expandAbbreviation, splitWords} from './terms';
+
+const MAX_WORD_COUNT = 16;
+const LAST_WORD_PREFIX_COST = 0.3;
+const INNER_WORD_PREFIX_COST = 0.6;
+
+/** Words that people add to a name or an address, and that the data often lacks. */
+const STOP_WORDS = new Set(
+  splitWords(`
+    in im am an auf bei beim zum zur der die das dem den des und nähe ecke
+    at near on the and
+    supermarkt supermarket markt discounter drogerie filiale laden store shop
+    gmbh co kg ohg ag nr hausnummer top stiege tür plz
+    deutschland germany de österreich austria
+  `),
+);
+
+/** One way to read a typed word; a lower cost is a more likely reading. */
+export interface WordVariant {
+  term: string;
+  isPrefix: boolean;
+  cost: number;
+}
+
+export interface QueryWord {
+  text: string;
+  /** A place must match every keyword; the other words only affect its rank. */
+  role: 'keyword' | 'number' | 'stopWord';
+  variants: WordVariant[];
+}
+
+export function isStopWord(text: string): boolean {
+  return text.length === 1 || STOP_WORDS.has(text);
+}
+
+function getRole(text: string): QueryWord['role'] {
+  if (/^\d{1,3}[a-z]?$/.test(text)) {
+    return 'number';
+  }
+  return isStopWord(text) ? 'stopWord' : 'keyword';
+}
+
+function createWord(text: string, isLast: boolean): QueryWord {
+  const role = getRole(text);
+  const variants = [{term: expandAbbreviation(text), isPrefix: false, cost: 0}];
+  if (isLast || role === 'keyword') {
+    const cost = isLast ? LAST_WORD_PREFIX_COST : INNER_WORD_PREFIX_COST;
+    variants.push({term: text, isPrefix: true, cost});
+  }
+  return {text, role, variants};
+}
+
+export function parseQuery(query: string): QueryWord[] {
+  // Drops the country code of "A-5020", and reads "12 a" as "12a".
+  const normalizedQuery = query
+    .normalize()
+    .replace(/(?<=^|[\s,])[AD]-(?=\d{4})/gi, '')
+    .replace(/\b(\d{1,3}) ([a-z])(?=$|[\s,/])/gi, '$1$2');
+  const texts = splitWords(normalizedQuery).slice(0, MAX_WORD_COUNT);
+  return texts.map((text, index) =>
+    createWord(text, index === texts.length - 1),
+  );
+}
+
+export function matchesTerm(variant: WordVariant, term: string): boolean {
+  return variant.isPrefix
+    ? term.startsWith(variant.term)
+    : term === variant.term;
+}

@@ -1,0 +1,44 @@
+import type {Place} from '@bonparat/contract';
+
+import type {IndexedPlace} from './indexFormat';
+import type {RankedPlace} from './ranking';
+
+const MAX_RESULT_COUNT = 10;
+
+// Above the highest distance cost and below that of a typo: an exact match hides
+// corrected spellings, but a near branch hides no distant one.
+const MAX_COST_ABOVE_BEST = 1.1;
+
+function formatPlace(place: IndexedPlace): Place {
+  const streetLine = `${place.street} ${place.houseNumber}`.trim();
+  const cityLine = `${place.postcode} ${place.city}`.trim();
+  return {
+    name: place.name || streetLine,
+    address: [streetLine, cityLine].filter(Boolean).join(', '),
+    lat: place.lat,
+    lng: place.lng,
+    placeRef: place.placeRef,
+  };
+}
+
+function getTextLength({place}: RankedPlace): number {
+  return place.name.length + place.street.length;
+}
+
+/** Returns the best distinct places. At equal cost, the one with the least untyped text is first. */
+export function selectResults(rankedPlaces: RankedPlace[]): Place[] {
+  const sortedPlaces = rankedPlaces.toSorted(
+    (left, right) =>
+      left.cost - right.cost || getTextLength(left) - getTextLength(right),
+  );
+  const placesByRef = new Map<string, IndexedPlace>();
+  for (const {place, cost} of sortedPlaces) {
+    if (
+      cost <= sortedPlaces[0].cost + MAX_COST_ABOVE_BEST &&
+      !placesByRef.has(place.placeRef)
+    ) {
+      placesByRef.set(place.placeRef, place);
+    }
+  }
+  return [...placesByRef.values()].slice(0, MAX_RESULT_COUNT).map(formatPlace);
+}
