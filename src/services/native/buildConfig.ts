@@ -21,8 +21,9 @@ function loadConfigFile(): unknown {
 
 /** Returns the backend on the machine that serves the bundle, or null if the bundle is a local file. */
 function getDevelopmentBackendUrl(): string | null {
-  const scriptUrl: string = NativeModules.SourceCode.getConstants().scriptURL;
-  return scriptUrl.startsWith('http')
+  const scriptUrl: string | null =
+    NativeModules.SourceCode.getConstants().scriptURL;
+  return scriptUrl?.startsWith('http')
     ? `http://${new URL(scriptUrl).hostname}:${DEVELOPMENT_BACKEND_PORT}`
     : null;
 }
