@@ -8,8 +8,17 @@ import {Platform} from 'react-native';
 
 import type {DisplayService} from '../DisplayService';
 
+const UNKNOWN_ANDROID_LEVEL = 0.5;
+
 export const displayService: DisplayService = {
-  getBrightness: getBrightnessAsync,
+  getBrightness(): Promise<number> {
+    // With adaptive brightness the library reads a hidden Android setting, and rejects if it
+    // is missing. Android never writes the level back, so an estimate is harmless there.
+    return Platform.OS === 'android'
+      ? getBrightnessAsync().catch(() => UNKNOWN_ANDROID_LEVEL)
+      : getBrightnessAsync();
+  },
+
   setBrightness: setBrightnessAsync,
 
   restoreBrightness(previousLevel: number): Promise<void> {

@@ -35,6 +35,10 @@ export async function hasLocationPermission(): Promise<boolean> {
 }
 
 export async function requestLocationPermission(): Promise<boolean> {
+  // With approximate access, Android would ask for precise access on every request.
+  if (await hasLocationPermission()) {
+    return true;
+  }
   await (Platform.OS === 'android' ? showAndroidPrompt() : showIosPrompt());
   return hasLocationPermission();
 }
