@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` with the role `button` that dims while it is pressed or disabled. */
+export function Touchable({
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.35},
+});
