@@ -1,0 +1,78 @@
+import {useEffect, useLayoutEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {IconButton} from '../../components/IconButton';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {useAppSelector} from '../../state/hooks';
+import {selectReceiptById, selectStoreById} from '../../state/selectors';
+import type {RootScreenProps} from '../../types/navigation';
+import {StoreLocationCard} from '../stores/StoreLocationCard';
+import {DepositHints} from './DepositHints';
+import {ReceiptDetailFooter} from './ReceiptDetailFooter';
+import {ReceiptFacts} from './ReceiptFacts';
+import {ReceiptSummaryCard} from './ReceiptSummaryCard';
+import {useReceiptActions} from './useReceiptActions';
+
+export function ReceiptDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ReceiptDetail'>): ReactNode {
+  const {t} = useTranslation();
+  const {openEditForm, confirmDeletion} = useReceiptActions();
+  const receipt = useAppSelector(state =>
+    selectReceiptById(state, route.params.receiptId),
+  );
+  const store = useAppSelector(state =>
+    selectStoreById(state, receipt?.storeId),
+  );
+
+  useEffect(() => {
+    if (receipt === null) {
+      navigation.goBack();
+    }
+  }, [navigation, receipt]);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        receipt && (
+          <View style={styles.headerButtons}>
+            <IconButton
+              icon="edit"
+              label={t('common.edit')}
+              color="onFill"
+              onPress={() => openEditForm(receipt)}
+            />
+            <IconButton
+              icon="delete-outline"
+              label={t('common.delete')}
+              color="onFill"
+              onPress={() => confirmDeletion(receipt)}
+            />
+          </View>
+        ),
+    });
+  }, [confirmDeletion, navigation, openEditForm, receipt, t]);
+
+  if (receipt === null) {
+    return null;
+  }
+  return (
+    <ScrollScreen footer={<ReceiptDetailFooter receipt={receipt} />}>
+      <ReceiptSummaryCard
+        receipt={receipt}
+        onShowPhoto={photoRef => navigation.navigate('PhotoViewer', {photoRef})}
+      />
+      <ReceiptFacts receipt={receipt} />
+      {store && <StoreLocationCard store={store} />}
+      {receipt.status === 'open' && (
+        <DepositHints issuedAt={receipt.issuedAt} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerButtons: {flexDirection: 'row'},
+});

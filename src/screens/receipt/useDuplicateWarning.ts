@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+
+import {useShowDialog} from '../../components/dialogs/DialogProvider';
+import {formatDate} from '../../domain/dates';
+import {useFormatters} from '../../i18n/useFormatters';
+import type {Receipt} from '../../types/receipt';
+import {useReceiptActions} from './useReceiptActions';
+
+type WarnAboutDuplicate = (
+  duplicate: Receipt,
+  onSaveAnyway: () => void,
+  onCancel?: () => void,
+) => void;
+
+/** Returns the function that shows "Already in wallet". */
+export function useDuplicateWarning(): WarnAboutDuplicate {
+  const {t} = useTranslation();
+  const {formatAmount} = useFormatters();
+  const {openDetail} = useReceiptActions();
+  const showDialog = useShowDialog();
+
+  return (duplicate, onSaveAnyway, onCancel) =>
+    showDialog({
+      title: t('receipt.duplicate.title'),
+      message: t(`receipt.duplicate.${duplicate.status}`, {
+        amount: formatAmount(duplicate.amountCents),
+        date: formatDate(duplicate.issuedAt),
+      }),
+      buttons: [
+        {
+          title: t('receipt.duplicate.openExisting'),
+          onPress: () => openDetail(duplicate),
+        },
+        {
+          title: t('receipt.duplicate.saveAnyway'),
+          variant: 'secondary',
+          onPress: onSaveAnyway,
+        },
+      ],
+      onCancel,
+    });
+}

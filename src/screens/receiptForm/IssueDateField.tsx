@@ -1,0 +1,47 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet} from 'react-native';
+
+import {Field} from '../../components/Field';
+import {PickerButton} from '../../components/PickerButton';
+import {DateTimeSheet} from '../../components/pickers/DateTimeSheet';
+import {formatDateTime} from '../../domain/dates';
+import {findIssueDateError} from '../../domain/receiptDates';
+import {useFormField, useFormValue} from './useFormField';
+
+export function IssueDateField(): ReactNode {
+  const {t} = useTranslation();
+  const {value: issuedAt, error, onChange} = useFormField('issuedAt');
+  const redeemedAt = useFormValue('redeemedAt');
+  const [isPicking, setIsPicking] = useState(false);
+  const label = t('receiptForm.issuedAt');
+
+  function handleOpen(): void {
+    Keyboard.dismiss();
+    setIsPicking(true);
+  }
+
+  return (
+    <Field label={label} error={error} style={styles.field}>
+      <PickerButton
+        label={label}
+        value={formatDateTime(issuedAt)}
+        icon="event"
+        onPress={handleOpen}
+      />
+      {isPicking && (
+        <DateTimeSheet
+          title={label}
+          initialDate={new Date(issuedAt)}
+          findError={date => findIssueDateError(date, redeemedAt, new Date())}
+          onChange={date => onChange(date.toISOString())}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {flexGrow: 1, flexShrink: 1},
+});

@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {AppInput} from '../../components/AppInput';
+import {Field} from '../../components/Field';
+import {useFormField} from './useFormField';
+
+export function NoteField(): ReactNode {
+  const {t} = useTranslation();
+  const {value, error, onChange} = useFormField('note');
+  return (
+    <Field label={t('receipt.note')} error={error} style={styles.field}>
+      <AppInput
+        label={t('receipt.note')}
+        value={value}
+        placeholder={t('receiptForm.optional')}
+        multiline
+        hasError={error !== undefined}
+        onChangeText={onChange}
+        style={styles.input}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {flex: 1},
+  input: {
+    minHeight: 68,
+    paddingTop: 10,
+    paddingBottom: 10,
+    verticalAlign: 'top',
+  },
+});

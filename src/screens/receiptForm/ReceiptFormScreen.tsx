@@ -1,0 +1,143 @@
+import {useEffect, useState, type ReactNode} from 'react';
+import {FormProvider, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import uuid from 'react-native-uuid';
+
+import {AppButton} from '../../components/AppButton';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {SectionCard} from '../../components/SectionCard';
+import {useAppSelector} from '../../state/hooks';
+import {selectReceiptById} from '../../state/selectors';
+import type {ReceiptFormOrigin, RootScreenProps} from '../../types/navigation';
+import {AmountField} from './AmountField';
+import {CodeField} from './CodeField';
+import {IssueDateField} from './IssueDateField';
+import {ItemCountField} from './ItemCountField';
+import {NoteField} from './NoteField';
+import {PhotoTile} from './PhotoTile';
+import {RecognitionNotice} from './RecognitionNotice';
+import {RecognitionProgress} from './RecognitionProgress';
+import {StatusField} from './StatusField';
+import {StoreField} from './StoreField';
+import {useDuplicateCheck} from './useDuplicateCheck';
+import {useFormExits} from './useFormExits';
+import {useReceiptForm} from './useReceiptForm';
+import {useRecognition} from './useRecognition';
+
+// The id is fixed when the form opens, so a double tap on Save cannot add two receipts.
+function resolveRecordId(origin: ReceiptFormOrigin): string {
+  if (origin.kind === 'edit') {
+    return origin.receiptId;
+  }
+  return (origin.kind === 'photo' && origin.pendingPhotoId) || uuid.v4();
+}
+
+export function ReceiptFormScreen({
+  route,
+}: RootScreenProps<'ReceiptForm'>): ReactNode {
+  const {origin} = route.params;
+  const {t} = useTranslation();
+  const [recordId] = useState(() => resolveRecordId(origin));
+  const storedReceipt = useAppSelector(state =>
+    selectReceiptById(state, recordId),
+  );
+  const source =
+    origin.kind === 'edit' ? storedReceipt?.source ?? 'manual' : origin.kind;
+  const form = useReceiptForm(route.params, storedReceipt);
+  const checkDuplicate = useDuplicateCheck(
+    recordId,
+    form.formState.defaultValues?.receiptCode?.code,
+  );
+  const {attempt, recognizePhoto, cancelRecognition} = useRecognition(
+    form,
+    origin,
+    checkDuplicate,
+  );
+  const exits = useFormExits({form, origin, recordId, source, checkDuplicate});
+  const photoRef = useWatch({control: form.control, name: 'photoRef'});
+  const {isValid} = form.formState;
+  const {trigger} = form;
+
+  // A stored code or date can be invalid, and must say why it disables Save.
+  useEffect(() => {
+    trigger(['receiptCode', 'issuedAt']);
+  }, [trigger]);
+
+  if (attempt?.status === 'running') {
+    return (
+      <RecognitionProgress
+        photoRef={attempt.photoRef}
+        onCancel={cancelRecognition}
+      />
+    );
+  }
+  return (
+    <FormProvider {...form}>
+      <ScrollScreen
+        footer={
+          <View style={styles.buttons}>
+            {origin.kind === 'scan' && (
+              <View style={styles.wideButton}>
+                <AppButton
+                  title={t('receiptForm.saveAndScanNext')}
+                  variant="secondary"
+                  isDisabled={!isValid}
+                  onPress={exits.saveAndScanNext}
+                />
+              </View>
+            )}
+            <View style={styles.button}>
+              <AppButton
+                title={t('common.save')}
+                isDisabled={!isValid}
+                onPress={exits.saveAndClose}
+              />
+            </View>
+          </View>
+        }>
+        {attempt !== null && attempt.photoRef === photoRef && (
+          <RecognitionNotice
+            outcome={attempt.status}
+            onRetry={() => recognizePhoto(attempt.photoRef)}
+            onRecognizeLater={
+              origin.kind === 'photo' ? exits.keepPhotoForLater : undefined
+            }
+          />
+        )}
+        <SectionCard>
+          <AmountField
+            autoFocus={origin.kind === 'scan' || origin.kind === 'manual'}
+          />
+          <StoreField recognizedName={attempt?.storeName ?? null} />
+          {origin.kind === 'edit' && <StatusField />}
+        </SectionCard>
+        <SectionCard>
+          <View style={styles.wrappingRow}>
+            <IssueDateField />
+            <ItemCountField />
+          </View>
+          <CodeField />
+          <View style={styles.noteRow}>
+            <NoteField />
+            <PhotoTile onRecognize={recognizePhoto} />
+          </View>
+        </SectionCard>
+      </ScrollScreen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The buttons stay in one row, because the keyboard leaves no height for two.
+  buttons: {flexDirection: 'row', gap: 10},
+  wideButton: {flex: 4},
+  button: {flexGrow: 1},
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 10,
+    rowGap: 16,
+  },
+  noteRow: {flexDirection: 'row', alignItems: 'flex-end', gap: 10},
+});

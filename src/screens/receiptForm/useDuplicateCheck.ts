@@ -1,0 +1,40 @@
+import {useRef} from 'react';
+
+import {findDuplicateReceipt} from '../../domain/codes';
+import {useAppSelector} from '../../state/hooks';
+import {selectReceipts} from '../../state/selectors';
+import {useDuplicateWarning} from '../receipt/useDuplicateWarning';
+
+/** Calls `onAccept` at once if `code` is new, and otherwise after "Save anyway". */
+export type CheckDuplicate = (
+  code: string | null,
+  onAccept?: () => void,
+) => void;
+
+/** Checks codes for the receipt with `receiptId`. An `acceptedCode` has been asked about already. */
+export function useDuplicateCheck(
+  receiptId: string,
+  acceptedCode: string | undefined,
+): CheckDuplicate {
+  const receipts = useAppSelector(selectReceipts);
+  const warnAboutDuplicate = useDuplicateWarning();
+  const acceptedCodeRef = useRef<string | null | undefined>(acceptedCode);
+
+  return (code, onAccept) => {
+    const needsCheck = code !== null && code !== acceptedCodeRef.current;
+    const duplicate =
+      needsCheck &&
+      findDuplicateReceipt(
+        receipts.filter(({id}) => id !== receiptId),
+        code,
+      );
+    if (!duplicate) {
+      onAccept?.();
+      return;
+    }
+    warnAboutDuplicate(duplicate, () => {
+      acceptedCodeRef.current = code;
+      onAccept?.();
+    });
+  };
+}
