@@ -4,3 +4,5 @@ delete Intl.RelativeTimeFormat;
 
 // zrender reads `self` on load; React Native defines it and Node does not.
 globalThis.self = globalThis;
+
+require('@shopify/flash-list/jestSetup');
