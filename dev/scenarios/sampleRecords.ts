@@ -15,6 +15,8 @@ const STORE_COLORS = [red, yellow, indigo, teal];
 const STORE_INDEX_CYCLE = [0, 1, 0, 2, 0, 1, 3, 0, 2, 1, 0];
 const SINGLE_USE_COUNT_CYCLE = [13, 6, 22, 9, 4, 17, 11, 28, 7, 15, 3, 19, 10];
 const BEER_BOTTLE_COUNT_CYCLE = [0, 0, 6, 0, 2, 12, 0];
+// January to December: more is drunk in summer and over the holidays.
+const SEASON_FACTORS = [0.8, 0.5, 0.7, 1, 1, 1.5, 1.7, 1.4, 1, 0.9, 0.7, 1];
 
 const OPEN_RECEIPTS: ({
   ageDays: number;
@@ -103,12 +105,15 @@ export function createSampleRecords(
 
   const redeemedCount = receiptCount - openReceipts.length;
   const redeemedReceipts = Array.from({length: redeemedCount}, (_, index) => {
-    const singleUseCount = pickFromCycle(SINGLE_USE_COUNT_CYCLE, index);
-    const beerBottleCount = pickFromCycle(BEER_BOTTLE_COUNT_CYCLE, index);
     const redeemedAt = dayjs(now)
       .subtract(2 + Math.floor((index * dayCount) / redeemedCount), 'day')
       .hour(9 + (index % 10))
       .minute((index * 17) % 60);
+    const singleUseCount = Math.round(
+      pickFromCycle(SINGLE_USE_COUNT_CYCLE, index) *
+        SEASON_FACTORS[redeemedAt.month()],
+    );
+    const beerBottleCount = pickFromCycle(BEER_BOTTLE_COUNT_CYCLE, index);
     return createScannedReceipt(
       openReceipts.length + index,
       pickFromCycle(STORE_INDEX_CYCLE, index),
@@ -135,4 +140,12 @@ export function createSampleRecords(
     ),
     pendingPhotos: [],
   };
+}
+
+/** Returns the records of a shopper who has collected three receipts a week until `now`. */
+export function createFrequentShopperRecords(
+  receiptCount: number,
+  now: Date,
+): WalletRecords {
+  return createSampleRecords(receiptCount, (receiptCount / 3) * 7, now);
 }
