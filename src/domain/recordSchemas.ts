@@ -13,9 +13,9 @@ export const MAX_NOTE_LENGTH = 500;
 export const MAX_STORE_NAME_LENGTH = 40;
 
 const idSchema = z.string().min(1);
-const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime();
 
-const receiptSchema = z.object({
+export const receiptSchema = z.object({
   id: idSchema,
   storeId: idSchema.nullable().default(null),
   amountCents: z.int().min(1).max(MAX_AMOUNT_CENTS),
@@ -33,7 +33,7 @@ const receiptSchema = z.object({
   updatedAt: timestampSchema,
 }) satisfies z.ZodType<Receipt>;
 
-const storeSchema = z.object({
+export const storeSchema = z.object({
   id: idSchema,
   name: z.string().min(1).max(MAX_STORE_NAME_LENGTH),
   colorHex: z.string().regex(/^#[0-9a-f]{6}$/i),
@@ -44,14 +44,14 @@ const storeSchema = z.object({
   createdAt: timestampSchema,
 }) satisfies z.ZodType<Store>;
 
-const pendingPhotoSchema = z.object({
+export const pendingPhotoSchema = z.object({
   id: idSchema,
   photoRef: z.string(),
   createdAt: timestampSchema,
 }) satisfies z.ZodType<PendingPhoto>;
 
 // Each setting has a default, so a wallet stored before the setting existed still loads.
-const reminderSettingsSchema = z.object({
+export const reminderSettingsSchema = z.object({
   enabled: z.boolean().default(false),
   weekdays: z.array(z.int().min(1).max(7)).default([6]),
   time: z.iso.time({precision: -1}).default('09:00'),
@@ -59,7 +59,7 @@ const reminderSettingsSchema = z.object({
   isOfferDismissed: z.boolean().default(false),
 }) satisfies z.ZodType<ReminderSettings>;
 
-const appSettingsSchema = z.object({
+export const appSettingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   language: z.enum(['system', 'de', 'en']).default('system'),
   country: z.enum(['DE', 'AT']).default('DE'),

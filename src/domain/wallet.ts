@@ -17,6 +17,23 @@ export function createEmptyWallet(regionCode: string): Wallet {
   };
 }
 
+export function hasRecords({
+  receipts,
+  stores,
+  pendingPhotos,
+}: WalletRecords): boolean {
+  return receipts.length + stores.length + pendingPhotos.length > 0;
+}
+
+/** Returns each `photoRef` of `records` once, in their order. */
+export function collectPhotoRefs(
+  records: readonly {photoRef: string | null}[],
+): ReadonlySet<string> {
+  return new Set(
+    records.map(({photoRef}) => photoRef).filter(photoRef => photoRef !== null),
+  );
+}
+
 export function exceedsStorageLimit({
   receipts,
   stores,
