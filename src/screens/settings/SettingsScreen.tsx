@@ -1,40 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Field} from '../../components/Field';
+import {version} from '../../../package.json';
+import {ListCard} from '../../components/ListCard';
+import {ListRow} from '../../components/ListRow';
 import {ScrollScreen} from '../../components/ScrollScreen';
-import {SectionCard} from '../../components/SectionCard';
-import {SegmentedControl} from '../../components/SegmentedControl';
-import {appSettingsChanged} from '../../state/appSettingsSlice';
-import {useAppDispatch, useAppSelector} from '../../state/hooks';
+import type {RootNavigation} from '../../types/navigation';
+import {ReminderSettingsRow} from '../reminders/ReminderSettingsRow';
+import {DeleteAllRow} from './DeleteAllRow';
+import {PreferencesCard} from './PreferencesCard';
 
 export function SettingsScreen(): ReactNode {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const settings = useAppSelector(state => state.appSettings);
+  const navigation = useNavigation<RootNavigation>();
 
   return (
     <ScrollScreen>
-      <SectionCard>
-        <Field label={t('settings.theme')}>
-          <SegmentedControl
-            label={t('settings.theme')}
-            values={['system', 'light', 'dark']}
-            selectedValue={settings.theme}
-            getTitle={theme => t(`settings.themes.${theme}`)}
-            onChange={theme => dispatch(appSettingsChanged({theme}))}
-          />
-        </Field>
-        <Field label={t('settings.language')}>
-          <SegmentedControl
-            label={t('settings.language')}
-            values={['system', 'de', 'en']}
-            selectedValue={settings.language}
-            getTitle={language => t(`settings.languages.${language}`)}
-            onChange={language => dispatch(appSettingsChanged({language}))}
-          />
-        </Field>
-      </SectionCard>
+      <PreferencesCard />
+      <ListCard>
+        <ReminderSettingsRow />
+        <ListRow
+          icon="recycling"
+          title={t('depositGuide.title')}
+          hasChevron
+          onPress={() => navigation.navigate('DepositGuide')}
+        />
+      </ListCard>
+      <ListCard>
+        <ListRow
+          icon="file-upload"
+          title={t('backup.exportTitle')}
+          hasChevron
+          onPress={() => navigation.navigate('ExportData')}
+        />
+        <ListRow
+          icon="file-download"
+          title={t('backup.importTitle')}
+          hasChevron
+          onPress={() => navigation.navigate('ImportData')}
+        />
+        <DeleteAllRow />
+      </ListCard>
+      <ListCard>
+        <ListRow
+          icon="info-outline"
+          title={t('about.title')}
+          value={version}
+          hasChevron
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListCard>
     </ScrollScreen>
   );
 }
