@@ -1,15 +1,22 @@
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {Provider as ReduxProvider} from 'react-redux';
 
+import {DialogProvider} from '../../components/dialogs/DialogProvider';
+import {ToastHost} from '../../components/Toast';
 import {AppearanceProvider} from '../../context/AppearanceProvider';
 import {useServices} from '../../context/ServicesContext';
 import {createReduxStore, type ReduxStore} from '../../state/createReduxStore';
-import {createWalletLoader} from '../../state/persistence/createWalletLoader';
+import {
+  createWalletLoader,
+  type LoadFailure,
+} from '../../state/persistence/createWalletLoader';
+import type {Wallet} from '../../types/wallet';
 import {LaunchScreen} from './LaunchScreen';
 import {RecoveryScreen} from './RecoveryScreen';
 
 type GateState =
-  | {status: 'loading' | 'failed'}
+  | {status: 'loading'}
+  | LoadFailure
   | {status: 'ready'; reduxStore: ReduxStore};
 
 interface WalletGateProps {
@@ -22,22 +29,28 @@ export function WalletGate({children}: WalletGateProps): ReactNode {
   const [loadWallet] = useState(() => createWalletLoader(services));
   const [state, setState] = useState<GateState>({status: 'loading'});
 
-  const openWallet = useCallback(async () => {
+  const openWallet = useCallback(
+    async (wallet: Wallet) => {
+      setState({status: 'loading'});
+      const reduxStore = await createReduxStore(services, wallet);
+      setState({status: 'ready', reduxStore});
+    },
+    [services],
+  );
+
+  const openStoredWallet = useCallback(async () => {
     setState({status: 'loading'});
     const result = await loadWallet();
-    setState(
-      result.status === 'loaded'
-        ? {
-            status: 'ready',
-            reduxStore: await createReduxStore(services, result.wallet),
-          }
-        : result,
-    );
-  }, [loadWallet, services]);
+    if (result.status === 'loaded') {
+      await openWallet(result.wallet);
+    } else {
+      setState(result);
+    }
+  }, [loadWallet, openWallet]);
 
   useEffect(() => {
-    openWallet();
-  }, [openWallet]);
+    openStoredWallet();
+  }, [openStoredWallet]);
 
   if (state.status === 'ready') {
     return <ReduxProvider store={state.reduxStore}>{children}</ReduxProvider>;
@@ -47,7 +60,14 @@ export function WalletGate({children}: WalletGateProps): ReactNode {
       {state.status === 'loading' ? (
         <LaunchScreen />
       ) : (
-        <RecoveryScreen onRetry={openWallet} />
+        <DialogProvider>
+          <RecoveryScreen
+            failure={state}
+            onRetry={openStoredWallet}
+            onOpenWallet={openWallet}
+          />
+          <ToastHost />
+        </DialogProvider>
       )}
     </AppearanceProvider>
   );

@@ -1,31 +1,72 @@
 import {createEmptyWallet} from '../../domain/wallet';
 import type {Services} from '../../services/Services';
 import type {Wallet} from '../../types/wallet';
-import {readStoredWallet} from './storedWallet';
+import {readWalletCopy, type CopyFault} from './readWalletCopy';
+import {createRestoreOffer, type RestoreOffer} from './restoreOffer';
+import {STORAGE_KEY} from './storedWallet';
 
-type LoadResult = {status: 'loaded'; wallet: Wallet} | {status: 'failed'};
+export interface LoadFailure {
+  status: 'failed';
+  storageFault: CopyFault;
+  /** Null if the snapshot is valid. */
+  snapshotFault: CopyFault | null;
+  restoreOffer: RestoreOffer | null;
+  /** A JSON document with both copies exactly as they were read, or null if neither was. */
+  rawData: string | null;
+}
 
-/** Returns a function that loads the wallet, and that can be called again after a failure. */
+type LoadResult = {status: 'loaded'; wallet: Wallet} | LoadFailure;
+
+function serializeRawData(
+  storedState: string | null,
+  snapshot: string | null,
+): string | null {
+  return storedState === null && snapshot === null
+    ? null
+    : JSON.stringify({storedState, snapshot});
+}
+
+/** Returns a function that loads the wallet, never writes, and can be called again after a failure. */
 export function createWalletLoader({
   storage,
+  snapshot,
+  photoFiles,
   locale,
 }: Services): () => Promise<LoadResult> {
   let hasReadFailed = false;
 
   return async () => {
-    try {
-      const wallet = await readStoredWallet(storage);
-      // AsyncStorage on iOS returns null on the retry after a failed read.
-      if (wallet === null && hasReadFailed) {
-        return {status: 'failed'};
-      }
-      return {
-        status: 'loaded',
-        wallet: wallet ?? createEmptyWallet(locale.getRegionCode()),
-      };
-    } catch {
-      hasReadFailed = true;
-      return {status: 'failed'};
+    const storedCopy = await readWalletCopy(() => storage.getItem(STORAGE_KEY));
+    if (storedCopy.status === 'valid') {
+      return {status: 'loaded', wallet: storedCopy.wallet};
     }
+    // AsyncStorage on iOS returns null on the retry after a failed read.
+    const storageFault =
+      storedCopy.status === 'missing' && hasReadFailed
+        ? 'unreadable'
+        : storedCopy.status;
+    hasReadFailed = storageFault !== 'missing';
+
+    const snapshotCopy = await readWalletCopy(() => snapshot.readSnapshot());
+    const photoRefs = await photoFiles.listPhotoRefs().catch(() => null);
+    const emptyWallet = createEmptyWallet(locale.getRegionCode());
+    // Both platforms answer a damaged database with an empty one, so only the files can tell.
+    const isFreshInstall =
+      storageFault === 'missing' &&
+      snapshotCopy.status === 'missing' &&
+      photoRefs?.length === 0;
+    if (isFreshInstall) {
+      return {status: 'loaded', wallet: emptyWallet};
+    }
+
+    return {
+      status: 'failed',
+      storageFault,
+      snapshotFault:
+        snapshotCopy.status === 'valid' ? null : snapshotCopy.status,
+      restoreOffer:
+        photoRefs && createRestoreOffer(snapshotCopy, photoRefs, emptyWallet),
+      rawData: serializeRawData(storedCopy.text, snapshotCopy.text),
+    };
   };
 }

@@ -1,33 +1,47 @@
 import type {Services} from '../../services/Services';
+import type {Wallet} from '../../types/wallet';
 import {createSerialQueue} from '../../utils/createSerialQueue';
+import {createSnapshotUpdater} from './createSnapshotUpdater';
 import {STORAGE_KEY} from './storedWallet';
 
 export interface WalletWriter {
-  writeState(state: object): Promise<void>;
+  writeState(state: Wallet): Promise<void>;
   /** Repeats the last write if it failed. */
   retryWrite(): Promise<void>;
 }
 
-/** Writes states in order, and keeps one that failed, because redux-persist never retries. */
+/**
+ * Writes states in order, first to storage and then to the snapshot. Keeps a state that failed,
+ * because redux-persist never retries. `onResult` reports only on the latest state.
+ */
 export function createWalletWriter(
-  {storage}: Services,
+  {storage, snapshot}: Services,
   onResult: (isWritten: boolean) => void,
 ): WalletWriter {
   const enqueueTask = createSerialQueue();
-  let unwrittenState: object | null = null;
+  const updateSnapshot = createSnapshotUpdater(snapshot);
+  let unwrittenState: Wallet | null = null;
+
+  async function writeCopies(state: Wallet): Promise<boolean> {
+    try {
+      await storage.setItem(STORAGE_KEY, JSON.stringify(state));
+    } catch {
+      return false;
+    }
+    await updateSnapshot(state);
+    return true;
+  }
 
   async function writeUnwrittenState(): Promise<void> {
     const state = unwrittenState;
     if (state === null) {
       return;
     }
-    unwrittenState = null;
-    try {
-      await storage.setItem(STORAGE_KEY, JSON.stringify(state));
-      onResult(true);
-    } catch {
-      unwrittenState ??= state;
-      onResult(false);
+    const isWritten = await writeCopies(state);
+    // Listeners delete photos on success, which is safe only if no later change is still unwritten.
+    if (unwrittenState === state) {
+      unwrittenState = isWritten ? null : state;
+      onResult(isWritten);
     }
   }
 

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {walletSchema} from '../../domain/recordSchemas';
 import type {StorageService} from '../../services/StorageService';
 import type {Wallet} from '../../types/wallet';
+import {NewerVersionError} from './NewerVersionError';
 
 export const STORAGE_KEY = 'bonparat:wallet';
 export const STORAGE_VERSION = 1;
@@ -14,9 +15,10 @@ export function parseStoredWallet(serializedState: string): Wallet {
   const storedState: unknown = JSON.parse(serializedState);
   const {version} = versionSchema.parse(storedState)._persist;
   if (version !== STORAGE_VERSION) {
-    throw new RangeError(
-      `stored version must be ${STORAGE_VERSION}, received ${version}`,
-    );
+    const message = `stored version must be ${STORAGE_VERSION}, received ${version}`;
+    throw version > STORAGE_VERSION
+      ? new NewerVersionError(message)
+      : new RangeError(message);
   }
   return walletSchema.parse(storedState);
 }
