@@ -1,7 +1,11 @@
 import {createEmptyWallet} from '../../domain/wallet';
 import type {Services} from '../../services/Services';
 import type {Wallet} from '../../types/wallet';
-import {readWalletCopy, type CopyFault} from './readWalletCopy';
+import {
+  readWalletCopy,
+  type CopyFault,
+  type WalletCopy,
+} from './readWalletCopy';
 import {createRestoreOffer, type RestoreOffer} from './restoreOffer';
 import {STORAGE_KEY} from './storedWallet';
 
@@ -26,13 +30,26 @@ function serializeRawData(
     : JSON.stringify({storedState, snapshot});
 }
 
-/** Returns a function that loads the wallet, never writes, and can be called again after a failure. */
-export function createWalletLoader({
-  storage,
+async function readFiles({
   snapshot,
   photoFiles,
-  locale,
-}: Services): () => Promise<LoadResult> {
+}: Services): Promise<{snapshotCopy: WalletCopy; photoRefs: string[]}> {
+  try {
+    return {
+      photoRefs: await photoFiles.listPhotoRefs(),
+      snapshotCopy: await readWalletCopy(() => snapshot.readSnapshot()),
+    };
+  } catch {
+    // Without the list of photos, a restore could delete some that the snapshot does not know.
+    return {photoRefs: [], snapshotCopy: {status: 'unreadable', text: null}};
+  }
+}
+
+/** Returns a function that loads the wallet, never writes, and can be called again after a failure. */
+export function createWalletLoader(
+  services: Services,
+): () => Promise<LoadResult> {
+  const {storage, locale} = services;
   let hasReadFailed = false;
 
   return async () => {
@@ -47,14 +64,13 @@ export function createWalletLoader({
         : storedCopy.status;
     hasReadFailed = storageFault !== 'missing';
 
-    const snapshotCopy = await readWalletCopy(() => snapshot.readSnapshot());
-    const photoRefs = await photoFiles.listPhotoRefs().catch(() => null);
+    const {snapshotCopy, photoRefs} = await readFiles(services);
     const emptyWallet = createEmptyWallet(locale.getRegionCode());
     // Both platforms answer a damaged database with an empty one, so only the files can tell.
     const isFreshInstall =
       storageFault === 'missing' &&
       snapshotCopy.status === 'missing' &&
-      photoRefs?.length === 0;
+      photoRefs.length === 0;
     if (isFreshInstall) {
       return {status: 'loaded', wallet: emptyWallet};
     }
@@ -64,8 +80,7 @@ export function createWalletLoader({
       storageFault,
       snapshotFault:
         snapshotCopy.status === 'valid' ? null : snapshotCopy.status,
-      restoreOffer:
-        photoRefs && createRestoreOffer(snapshotCopy, photoRefs, emptyWallet),
+      restoreOffer: createRestoreOffer(snapshotCopy, photoRefs, emptyWallet),
       rawData: serializeRawData(storedCopy.text, snapshotCopy.text),
     };
   };
