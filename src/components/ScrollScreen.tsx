@@ -1,6 +1,12 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {HeaderHeightContext} from '@react-navigation/elements';
-import {useContext, type ReactNode} from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -11,15 +17,30 @@ interface ScrollScreenProps {
   children: ReactNode;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
+  /** While set, this content offset scrolls to the top, also after the keyboard or the content resizes. */
+  anchorOffset?: number;
 }
 
-export function ScrollScreen({children, footer}: ScrollScreenProps): ReactNode {
+export function ScrollScreen({
+  children,
+  footer,
+  anchorOffset,
+}: ScrollScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const bottomPadding = {paddingBottom: bottomInset + CARD_MARGIN};
+  const scrollRef = useRef<ScrollView>(null);
+
+  const scrollToAnchor = useCallback(() => {
+    if (anchorOffset !== undefined) {
+      scrollRef.current?.scrollTo({y: anchorOffset});
+    }
+  }, [anchorOffset]);
+
+  useEffect(scrollToAnchor, [scrollToAnchor]);
 
   return (
     // Edge-to-edge Android no longer resizes the window, so both platforms need the padding.
@@ -29,7 +50,10 @@ export function ScrollScreen({children, footer}: ScrollScreenProps): ReactNode {
       keyboardVerticalOffset={headerHeight - bottomInset}
       style={styles.screen}>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
+        onLayout={scrollToAnchor}
+        onContentSizeChange={scrollToAnchor}
         contentContainerStyle={
           footer ? styles.contentAboveFooter : bottomPadding
         }>

@@ -1,0 +1,80 @@
+import type {Place} from '@bonparat/contract';
+import type {ReactNode} from 'react';
+import {useFormContext} from 'react-hook-form';
+
+import {
+  createNewStoreValues,
+  type StoreFormValues,
+} from '../../../domain/storeForm';
+import {
+  getCoordinates,
+  getPlaceLocation,
+  getShopName,
+  NO_LOCATION,
+} from '../../../domain/storeLocation';
+import {AS_USER_INPUT} from '../../receiptForm/useReceiptForm';
+import {CurrentLocationButton} from './CurrentLocationButton';
+import {PinnedLocation} from './PinnedLocation';
+import {PlaceSearch} from './PlaceSearch';
+import {useStoreField} from './useStoreField';
+
+interface LocationFieldProps {
+  onSearchFocusChange(isFocused: boolean): void;
+}
+
+export function LocationField({
+  onSearchFocusChange,
+}: LocationFieldProps): ReactNode {
+  const {getFieldState, getValues, setValue} =
+    useFormContext<StoreFormValues>();
+  const {value: location, error, onChange} = useStoreField('location');
+  const coordinates = getCoordinates(location);
+
+  function handleChangeAddress(text: string): void {
+    onChange({...location, address: text || null});
+  }
+
+  function fillEmptyName(shopName: string): void {
+    const {name, color} = createNewStoreValues(shopName, getValues('color'));
+    setValue('name', name, AS_USER_INPUT);
+    if (!getFieldState('color').isDirty) {
+      setValue('color', color, AS_USER_INPUT);
+    }
+  }
+
+  function handleSelectPlace(place: Place): void {
+    const shopName = getShopName(place);
+    if (shopName !== null && getValues('name').trim() === '') {
+      fillEmptyName(shopName);
+    }
+    onChange(getPlaceLocation(place));
+  }
+
+  if (coordinates !== null) {
+    return (
+      <PinnedLocation
+        location={location}
+        coordinates={coordinates}
+        error={error}
+        onChangeAddress={handleChangeAddress}
+        onRemove={() => onChange(NO_LOCATION)}
+      />
+    );
+  }
+  return (
+    <>
+      <PlaceSearch
+        text={location.address ?? ''}
+        error={error}
+        onChangeText={handleChangeAddress}
+        onFocusChange={onSearchFocusChange}
+        onSelect={handleSelectPlace}
+      />
+      <CurrentLocationButton
+        onPosition={position =>
+          onChange({...location, ...position, placeRef: null})
+        }
+      />
+    </>
+  );
+}
