@@ -37,7 +37,7 @@ export function DepositRateRow({rate}: DepositRateRowProps): ReactNode {
   );
 
   return (
-    <View accessible testID="deposit-rate" style={styles.row}>
+    <View accessible style={styles.row}>
       <Icon name={CONTAINER_ICONS[rate.container]} />
       <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         <AppText variant="bodyMedium">
