@@ -1,0 +1,32 @@
+import type {TextRow} from '../text/TextLine';
+import {type Amount, parseAmount} from './parseAmount';
+import {parseIssuedAt} from './parseIssuedAt';
+import {parseItemCount} from './parseItemCount';
+import {parseItems} from './parseItems';
+import {parseStoreName} from './parseStoreName';
+import {hasKeyword} from './vocabulary';
+
+export interface Fields {
+  amount: Amount | null;
+  issuedAt: string | null;
+  storeName: string | null;
+  itemCount: number | null;
+}
+
+/** Returns null when `rows` have neither a total nor the title of a deposit receipt. */
+export function parseFields(rows: TextRow[], now: Date): Fields | null {
+  const items = parseItems(rows);
+  const amount = parseAmount(rows, items);
+  if (
+    !amount &&
+    !rows.some(row => hasKeyword(row.text, 'depositTitle', 'total'))
+  ) {
+    return null;
+  }
+  return {
+    amount,
+    issuedAt: parseIssuedAt(rows, now),
+    storeName: parseStoreName(rows),
+    itemCount: amount && parseItemCount(rows, items, amount.cents),
+  };
+}
