@@ -1,69 +1,91 @@
-import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
+import dayjs from 'dayjs';
+import 'dayjs/locale/de';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
-import {useColors} from '../../context/ThemeContext';
+import {useNow} from '../../context/useAppState';
+import {getCalendarWeeks} from '../../domain/calendarWeeks';
 import {useFormatters} from '../../i18n/useFormatters';
-import {CARD_PADDING, INPUT_RADIUS} from '../../theme/metrics';
-import {TEXT_STYLES} from '../../theme/typography';
-import {Icon} from '../Icon';
-
-const MONDAY = 1;
+import {CARD_MARGIN, TOUCH_TARGET} from '../../theme/metrics';
+import {AppText} from '../AppText';
+import {IconButton} from '../IconButton';
+import {CalendarDay} from './CalendarDay';
 
 interface CalendarProps {
-  day: Date;
-  onChange(day: Date): void;
+  selectedDay: Date;
+  onSelect(day: Date): void;
 }
 
-/** Picks a day up to today. */
-export function Calendar({day, onChange}: CalendarProps): ReactNode {
-  const colors = useColors();
+/**
+ * Picks a day up to today. react-native-ui-datepicker cannot do this on a phone: it passes each
+ * date through dayjs's timezone plugin, which parses a date string that Hermes rejects.
+ */
+export function Calendar({selectedDay, onSelect}: CalendarProps): ReactNode {
+  const {t} = useTranslation();
   const {language} = useFormatters();
-  const label = {...TEXT_STYLES.body, color: colors.text};
-  const headerLabel = {...TEXT_STYLES.title, color: colors.accent};
-  const selection = {
-    backgroundColor: colors.primary,
-    borderRadius: INPUT_RADIUS,
-  };
-  const selectionLabel = {...TEXT_STYLES.bodyStrong, color: colors.onFill};
+  const now = useNow();
+  const [month, setMonth] = useState(dayjs(selectedDay).locale(language));
+  const weeks = getCalendarWeeks(month);
 
   return (
-    <DateTimePicker
-      mode="single"
-      date={day}
-      maxDate={new Date().setHours(23, 59, 59, 999)}
-      locale={language}
-      firstDayOfWeek={MONDAY}
-      containerHeight={280}
-      onChange={({date}) => onChange(date as Date)}
-      components={{
-        IconPrev: <Icon name="chevron-left" />,
-        IconNext: <Icon name="chevron-right" />,
-      }}
-      style={styles.calendar}
-      styles={{
-        day_label: label,
-        month_label: label,
-        year_label: label,
-        weekday_label: {...TEXT_STYLES.label, color: colors.secondaryText},
-        month_selector_label: headerLabel,
-        year_selector_label: headerLabel,
-        button_prev: styles.arrow,
-        button_next: styles.arrow,
-        selected: selection,
-        selected_month: selection,
-        selected_year: selection,
-        selected_label: selectionLabel,
-        selected_month_label: selectionLabel,
-        selected_year_label: selectionLabel,
-        disabled: styles.disabled,
-      }}
-    />
+    <View style={styles.calendar}>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevron-left"
+          label={t('common.previousMonth')}
+          onPress={() => setMonth(month.subtract(1, 'month'))}
+        />
+        <AppText
+          aria-live="polite"
+          variant="title"
+          color="accent"
+          isCentered
+          style={styles.column}>
+          {month.format('MMMM YYYY')}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label={t('common.nextMonth')}
+          isDisabled={!month.isBefore(now, 'month')}
+          onPress={() => setMonth(month.add(1, 'month'))}
+        />
+      </View>
+      <View aria-hidden style={styles.row}>
+        {weeks[0].map(day => (
+          <AppText
+            key={day.day()}
+            variant="label"
+            color="secondaryText"
+            isCentered
+            style={styles.column}>
+            {day.format('dd')}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map((week, weekIndex) => (
+        <View key={weekIndex} style={[styles.row, styles.week]}>
+          {week.map(day => (
+            <View key={day.day()} style={styles.column}>
+              {day.isSame(month, 'month') && (
+                <CalendarDay
+                  day={day}
+                  isSelected={day.isSame(selectedDay, 'day')}
+                  isDisabled={day.isAfter(now, 'day')}
+                  onSelect={onSelect}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  calendar: {paddingHorizontal: CARD_PADDING},
-  arrow: {padding: 12},
-  disabled: {opacity: 0.35},
+  calendar: {paddingHorizontal: CARD_MARGIN},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  week: {minHeight: TOUCH_TARGET},
+  column: {flex: 1},
 });

@@ -71,8 +71,8 @@ export function DateTimeSheet({
           </ButtonRow>
         </>
       }>
-      <Calendar day={day} onChange={setDay} />
       <TimePicker initialTime={formatTime(initialDate)} onChange={setTime} />
+      <Calendar selectedDay={day} onSelect={setDay} />
     </Sheet>
   );
 }

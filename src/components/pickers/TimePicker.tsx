@@ -14,7 +14,6 @@ interface TimePickerProps {
   onChange(time: string | null): void;
 }
 
-// The date picker library's time wheels have neither buttons nor screen reader support.
 export function TimePicker({
   initialTime,
   onChange,
