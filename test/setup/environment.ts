@@ -5,4 +5,8 @@ delete Intl.RelativeTimeFormat;
 // zrender reads `self` on load; React Native defines it and Node does not.
 globalThis.self = globalThis;
 
+// The phone's FormData takes {uri, name, type} parts, and axios captures the class on load.
+globalThis.FormData =
+  require('react-native/Libraries/Network/FormData').default;
+
 require('@shopify/flash-list/jestSetup');

@@ -1,4 +1,4 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {pressButton} from './interactions';
 import {advanceTime} from './renderApp';
@@ -50,4 +50,14 @@ export async function openReceiptDetail(amount) {
 export async function chooseFromRowMenu(title, amount) {
   await userEvent.longPress(getReceiptRow(amount));
   await pressButton(title);
+}
+
+/** Reports a finished swipe. The gesture itself needs a layout, so the Playwright tests cover it. */
+export async function swipeRow(receipt, direction) {
+  fireEvent(
+    screen.getByTestId(`swipeable-${receipt.id}`),
+    'swipeableWillOpen',
+    direction,
+  );
+  await advanceTime();
 }
