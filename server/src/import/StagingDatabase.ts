@@ -26,11 +26,16 @@ const INSERT_SQL = `
 
 // The house number is never copied: that of the nearest address is wrong half the time.
 // Small radii come first, because a large one holds thousands of addresses in a city.
-const SEARCH_RADII_METERS = {
-  street: [150],
-  postcode: [40, 150, 500, 2000],
-  city: [40, 150, 500, 2000],
-};
+const COMPLETIONS = [
+  {column: 'street', radiiMeters: [150], isForShopsOnly: true},
+  {column: 'suburb', radiiMeters: [150], isForShopsOnly: true},
+  {
+    column: 'postcode',
+    radiiMeters: [40, 150, 500, 2000],
+    isForShopsOnly: false,
+  },
+  {column: 'city', radiiMeters: [40, 150, 500, 2000], isForShopsOnly: false},
+];
 
 // One row for each street and postcode: the road segment nearest to the center, or an address
 // if no road has the name. Without a postcode, a 0.1° grid keeps distant namesakes apart.
@@ -56,7 +61,11 @@ const HOUSES_SQL = `
   SELECT placeRef, street, houseNumber, postcode, city, lat, lng FROM points
   WHERE kind = 'street' AND houseNumber != '' ORDER BY streetKey, city`;
 
-function getCopyFromNearestSql(column: string, radiusMeters: number): string {
+function getCopyFromNearestSql(
+  column: string,
+  radiusMeters: number,
+  isForShopsOnly: boolean,
+): string {
   const radius = radiusMeters / METERS_PER_DEGREE;
   return `
     UPDATE points SET ${column} = coalesce((
@@ -66,7 +75,7 @@ function getCopyFromNearestSql(column: string, radiusMeters: number): string {
         WHERE maxLat >= lat - ${radius} AND minLat <= lat + ${radius}
           AND maxLng >= lng - ${radius} / lngScale AND minLng <= lng + ${radius} / lngScale
       ) WHERE value != '' ORDER BY north * north + east * east LIMIT 1
-    ), '') WHERE ${column} = ''`;
+    ), '') WHERE ${column} = '' AND (kind = 'shop' OR NOT ${isForShopsOnly})`;
 }
 
 /** Holds the exported points on disk, so that memory use does not grow with the input. */
@@ -88,20 +97,22 @@ export class StagingDatabase {
     });
   }
 
-  /** Fills in each missing street, postcode and city from the nearest address that has one. */
+  /** Fills in each missing part of an address from the nearest address that has one. */
   completeAddresses(reportProgress: ReportProgress): void {
     reportProgress('Indexing addresses by position');
     // The R*Tree keeps the tagged values, so a copied value is never copied on.
     this.database.exec(`
       CREATE VIRTUAL TABLE addresses USING rtree(
-        id, minLat, maxLat, minLng, maxLng, +street, +postcode, +city
+        id, minLat, maxLat, minLng, maxLng, +street, +suburb, +postcode, +city
       );
-      INSERT INTO addresses SELECT id, lat, lat, lng, lng, street, postcode, city FROM points
+      INSERT INTO addresses SELECT id, lat, lat, lng, lng, street, suburb, postcode, city FROM points
       WHERE kind = 'street' AND houseNumber != ''`);
-    for (const [column, radiiMeters] of Object.entries(SEARCH_RADII_METERS)) {
+    for (const {column, radiiMeters, isForShopsOnly} of COMPLETIONS) {
       reportProgress(`Completing addresses without a ${column}`);
       for (const radiusMeters of radiiMeters) {
-        this.database.exec(getCopyFromNearestSql(column, radiusMeters));
+        this.database.exec(
+          getCopyFromNearestSql(column, radiusMeters, isForShopsOnly),
+        );
       }
     }
   }

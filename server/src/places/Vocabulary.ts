@@ -1,15 +1,12 @@
 /* eslint-disable no-bitwise -- Letter sets are bit masks. */
 import {distance} from 'fastest-levenshtein';
 
-/** Terms of one length and initial. One string needs a third of the memory of an array. */
+const MAX_SUPPORTED_EDIT_COUNT = 2;
+
+/** Terms of one length and initial. One string needs far less memory than an array. */
 export interface TermGroup {
   termLength: number;
   concatenatedTerms: string;
-}
-
-interface SimilarTerm {
-  term: string;
-  editCount: number;
 }
 
 function getTerm(group: TermGroup, index: number): string {
@@ -38,7 +35,7 @@ function hasExtraLetters(
   return extraLetters !== 0;
 }
 
-/** Returns a function for the Levenshtein distance from `word`, with a lone transposition as 1. */
+/** Returns a function for the Levenshtein distance from `word`, with one transposition as 1. */
 function createEditCounter(word: string): (term: string) => number {
   const transpositions = Array.from(
     {length: word.length - 1},
@@ -50,7 +47,14 @@ function createEditCounter(word: string): (term: string) => number {
   );
   return term => {
     const editCount = distance(word, term);
-    return editCount === 2 && transpositions.includes(term) ? 1 : editCount;
+    // A transposition saves one edit, so a larger distance stays above any limit in use.
+    if (editCount > MAX_SUPPORTED_EDIT_COUNT + 1) {
+      return editCount;
+    }
+    return Math.min(
+      editCount,
+      ...transpositions.map(spelling => 1 + distance(spelling, term)),
+    );
   };
 }
 
@@ -70,13 +74,13 @@ export class Vocabulary {
   }
 
   /** Returns the terms that are 1 to `maxEditCount` edits from `word`, closest first. */
-  findSimilarTerms(word: string, maxEditCount: number): SimilarTerm[] {
+  findSimilarTerms(word: string, maxEditCount: number): string[] {
     const wordLetters = getLetterSet(word);
     const countEdits = createEditCounter(word);
     const groups = this.groups.filter(
       group => Math.abs(group.termLength - word.length) <= maxEditCount,
     );
-    const similarTerms: SimilarTerm[] = [];
+    const similarTerms: string[] = [];
     for (const group of groups) {
       const {letterSets} = group;
       for (let index = 0; index < letterSets.length; index++) {
@@ -89,11 +93,13 @@ export class Vocabulary {
         const term = getTerm(group, index);
         const editCount = countEdits(term);
         if (editCount > 0 && editCount <= maxEditCount) {
-          similarTerms.push({term, editCount});
+          similarTerms.push(term);
         }
       }
     }
-    return similarTerms.sort((left, right) => left.editCount - right.editCount);
+    return similarTerms.sort(
+      (left, right) => countEdits(left) - countEdits(right),
+    );
   }
 
   /** Returns the prefixes of longer terms that are one edit from `word` and share its initial. */

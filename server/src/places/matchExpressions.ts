@@ -1,15 +1,33 @@
 import type {QueryWord} from './queryWords';
-import {COMPOUND_SUFFIXES, expandAbbreviation} from './terms';
+import {isCompoundSuffix} from './terms';
 
 // The shortest prefix index; a single letter would read a large part of the data.
 const MIN_PREFIX_LENGTH = 2;
+
+// Each word makes a query slower, and the ranking checks the omitted ones.
+const MAX_EXPRESSION_WORD_COUNT = 4;
 
 // Terms hold only a-z and 0-9, and the quotes keep FTS5 from reading one as an operator.
 function formatWord(word: QueryWord): string {
   const phrases = word.variants.map(({term, isPrefix}) =>
     isPrefix && term.length >= MIN_PREFIX_LENGTH ? `"${term}"*` : `"${term}"`,
   );
-  return `(${phrases.join(' OR ')})`;
+  return `(${[...new Set(phrases)].join(' OR ')})`;
+}
+
+function estimateSelectivity({text}: QueryWord): number {
+  return isCompoundSuffix(text) ? 0 : text.length;
+}
+
+function formatConjunction(words: QueryWord[]): string {
+  const operands = words
+    .toSorted(
+      (left, right) => estimateSelectivity(right) - estimateSelectivity(left),
+    )
+    .map(formatWord);
+  return [...new Set(operands)]
+    .slice(0, MAX_EXPRESSION_WORD_COUNT)
+    .join(' AND ');
 }
 
 /**
@@ -21,7 +39,7 @@ export function buildWordExpressions(words: QueryWord[]): string[] {
     words,
     words.filter(word => word.role !== 'number'),
     words.filter(word => word.role === 'keyword'),
-  ].map(subset => subset.map(formatWord).join(' AND '));
+  ].map(formatConjunction);
   return [...new Set(expressions)].filter(Boolean);
 }
 
@@ -30,7 +48,8 @@ export function buildAddressExpressions(words: QueryWord[]): string[] {
   const keywords = words.filter(
     word =>
       word.role === 'keyword' &&
-      !COMPOUND_SUFFIXES.includes(expandAbbreviation(word.text)),
+      word.text.length > MIN_PREFIX_LENGTH &&
+      !isCompoundSuffix(word.text),
   );
   if (keywords.length < 2) {
     return [];

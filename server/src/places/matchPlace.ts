@@ -1,6 +1,11 @@
 import type {IndexedPlace} from './indexFormat';
 import {isStopWord, matchesTerm, type QueryWord} from './queryWords';
-import {getPlaceTerms, getStreetParts, type PlaceTerms} from './terms';
+import {
+  expandAbbreviation,
+  getPlaceTerms,
+  getStreetParts,
+  type PlaceTerms,
+} from './terms';
 
 /** The cost of a word in each field of a place; Infinity where it does not match. */
 export interface WordMatch {
@@ -25,14 +30,16 @@ function matchWord(
   words: QueryWord[],
   terms: PlaceTerms,
 ): WordMatch {
+  const exactTerm = expandAbbreviation(word.text);
   // In "Berliner Straße Berlin", the city must not count as a prefix of the street.
-  const longerWords = words.filter(
-    other => other.text.length > word.text.length,
-  );
+  const longerStems = words
+    .map(other => other.stem)
+    .filter(stem => stem.length > word.stem.length);
 
   function getCost(fieldTerms: string[]): number {
     const freeTerms = fieldTerms.filter(
-      term => !longerWords.some(other => term.startsWith(other.text)),
+      term =>
+        term === exactTerm || !longerStems.some(stem => term.startsWith(stem)),
     );
     const variants = word.variants.filter(variant =>
       freeTerms.some(term => matchesTerm(variant, term)),
@@ -52,11 +59,10 @@ export function matchPlace(
   words: QueryWord[],
 ): PlaceMatch {
   const terms = getPlaceTerms(place);
-  const typedStreetTerms = terms.street.filter(term =>
-    words.some(word =>
-      word.variants.some(variant => matchesTerm(variant, term)),
-    ),
-  );
+  const typedStreetTerms = words
+    .flatMap(word => word.variants)
+    .filter(variant => terms.street.some(term => matchesTerm(variant, term)))
+    .map(variant => variant.term);
   return {
     place,
     wordMatches: words.map(word => matchWord(word, words, terms)),
@@ -74,6 +80,14 @@ export function hasAllKeywords({wordMatches}: PlaceMatch): boolean {
   return wordMatches.every(
     ({word, lowestCost}) => word.role !== 'keyword' || lowestCost < Infinity,
   );
+}
+
+/** Returns whether a word other than "Markt" and the like matches the name better than the address. */
+export function hasShopName({wordMatches}: PlaceMatch): boolean {
+  return wordMatches.some(({word, nameCost, streetCost, localityCost}) => {
+    const isWholeStopWord = word.role === 'stopWord' && nameCost === 0;
+    return !isWholeStopWord && nameCost < Math.min(streetCost, localityCost);
+  });
 }
 
 /** Returns whether the query has the street and locality of the place, and no distant postcode. */

@@ -1,4 +1,6 @@
-import {expandAbbreviation, splitWords} from './terms';
+import {foldText} from '@bonparat/contract';
+
+import {expandAbbreviation, getStreetParts, splitWords} from './terms';
 
 const MAX_WORD_COUNT = 16;
 const LAST_WORD_PREFIX_COST = 0.3;
@@ -24,6 +26,10 @@ export interface WordVariant {
 
 export interface QueryWord {
   text: string;
+  /** `text` with each "e" that folding drops, which may be the typo, as in "stroe". */
+  typedLetters: string;
+  /** `text` without an ending such as "strasse". */
+  stem: string;
   /** A place must match every keyword; the other words only affect its rank. */
   role: 'keyword' | 'number' | 'stopWord';
   variants: WordVariant[];
@@ -40,14 +46,27 @@ function getRole(text: string): QueryWord['role'] {
   return isStopWord(text) ? 'stopWord' : 'keyword';
 }
 
-function createWord(text: string, isLast: boolean): QueryWord {
+function findTypedLetters(text: string, query: string): string {
+  const typedWord = query
+    .split(/\P{L}+/u)
+    .find(word => foldText(word) === text);
+  return [...(typedWord ?? text)].map(foldText).join('');
+}
+
+function createWord(text: string, query: string, isLast: boolean): QueryWord {
   const role = getRole(text);
   const variants = [{term: expandAbbreviation(text), isPrefix: false, cost: 0}];
   if (isLast || role === 'keyword') {
     const cost = isLast ? LAST_WORD_PREFIX_COST : INNER_WORD_PREFIX_COST;
     variants.push({term: text, isPrefix: true, cost});
   }
-  return {text, role, variants};
+  return {
+    text,
+    typedLetters: findTypedLetters(text, query),
+    stem: getStreetParts(text)[0],
+    role,
+    variants,
+  };
 }
 
 export function parseQuery(query: string): QueryWord[] {
@@ -58,7 +77,7 @@ export function parseQuery(query: string): QueryWord[] {
     .replace(/\b(\d{1,3}) ([a-z])(?=$|[\s,/])/gi, '$1$2');
   const texts = splitWords(normalizedQuery).slice(0, MAX_WORD_COUNT);
   return texts.map((text, index) =>
-    createWord(text, index === texts.length - 1),
+    createWord(text, normalizedQuery, index === texts.length - 1),
   );
 }
 

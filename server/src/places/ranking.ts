@@ -1,7 +1,12 @@
 import {type Coordinates, getDistanceMeters} from '../geometry';
 import {getHouseNumberCost} from './houseNumbers';
 import type {AddressPoint, IndexedPlace} from './indexFormat';
-import type {PlaceMatch, WordMatch} from './matchPlace';
+import {
+  hasAddress,
+  hasShopName,
+  type PlaceMatch,
+  type WordMatch,
+} from './matchPlace';
 import type {PlaceIndex} from './PlaceIndex';
 
 /** A place with the sum of its word, type and distance costs; the lowest ranks first. */
@@ -11,7 +16,7 @@ export interface RankedPlace {
 }
 
 /** The cost of a result by what the query says about it. */
-export const MATCH_TYPE_COSTS = {
+const MATCH_TYPE_COSTS = {
   shop: 0,
   house: 0.05,
   street: 0.5,
@@ -21,6 +26,8 @@ export const MATCH_TYPE_COSTS = {
 
 const UNMATCHED_WORD_COSTS = {stopWord: 0.35, number: 0.8, keyword: 1.5};
 const PARTIAL_STREET_COST = 0.2;
+// Below the cost of a prefix: the street in "Essen" precedes the house in "Essenbach".
+const UNMAPPED_HOUSE_COST = 0.2;
 const HALF_COST_DISTANCE_METERS = 10_000;
 const MAX_HOUSE_DISTANCE_METERS = 3_000;
 
@@ -28,10 +35,6 @@ const MAX_HOUSE_DISTANCE_METERS = 3_000;
 function getDistanceCost(position: Coordinates, place: Coordinates): number {
   const distanceMeters = getDistanceMeters(position, place);
   return distanceMeters / (distanceMeters + HALF_COST_DISTANCE_METERS);
-}
-
-function hasStreetWord(wordMatches: WordMatch[]): boolean {
-  return wordMatches.some(({streetCost}) => streetCost < Infinity);
 }
 
 /** Skips a number that is the postcode or part of a name, as in "Straße des 17. Juni 135". */
@@ -62,13 +65,34 @@ function findHouse(
     )[0];
 }
 
-function getMatchTypeCost(
-  {place, wordMatches, hasWholeStreet}: PlaceMatch,
-  hasHouseNumber: boolean,
-): number {
+/** Returns the cost of `typedNumber`, and for a street the house with that number. */
+function matchHouseNumber(
+  placeIndex: PlaceIndex,
+  match: PlaceMatch,
+  typedNumber: string,
+): RankedPlace {
+  const {place, wordMatches} = match;
+  if (place.kind === 'shop') {
+    return {place, cost: getHouseNumberCost(typedNumber, place.houseNumber)};
+  }
+  const hasStreetWord = wordMatches.some(
+    ({streetCost}) => streetCost < Infinity,
+  );
+  const house = hasStreetWord && findHouse(placeIndex, place, typedNumber);
+  if (!house) {
+    return {place, cost: hasAddress(match) ? UNMAPPED_HOUSE_COST : Infinity};
+  }
+  return {
+    place: {...place, ...house},
+    cost: getHouseNumberCost(typedNumber, house.houseNumber),
+  };
+}
+
+function getMatchTypeCost(match: PlaceMatch, hasHouseNumber: boolean): number {
+  const {place, wordMatches, hasWholeStreet} = match;
   if (
     wordMatches.every(
-      match => Math.min(match.nameCost, match.streetCost) === Infinity,
+      ({nameCost, streetCost}) => Math.min(nameCost, streetCost) === Infinity,
     )
   ) {
     return MATCH_TYPE_COSTS.localityOnly;
@@ -79,32 +103,23 @@ function getMatchTypeCost(
       (hasWholeStreet ? 0 : PARTIAL_STREET_COST)
     );
   }
-  const hasName = wordMatches.some(
-    match => match.nameCost < Math.min(match.streetCost, match.localityCost),
-  );
-  return hasName || (hasWholeStreet && hasHouseNumber)
+  return hasShopName(match) || (hasWholeStreet && hasHouseNumber)
     ? MATCH_TYPE_COSTS.shop
     : MATCH_TYPE_COSTS.shopOnStreet;
 }
 
-/** Returns the cost of `match`. A street becomes one of its houses if the query has its number. */
 export function rankMatch(
   placeIndex: PlaceIndex,
   match: PlaceMatch,
   position: Coordinates | null,
 ): RankedPlace {
-  const {wordMatches} = match;
-  const typedNumber = findTypedNumber(wordMatches);
-  const place =
-    typedNumber && match.place.kind === 'street' && hasStreetWord(wordMatches)
-      ? {...match.place, ...findHouse(placeIndex, match.place, typedNumber)}
-      : match.place;
-  const houseNumberCost = typedNumber
-    ? getHouseNumberCost(typedNumber, place.houseNumber)
-    : Infinity;
+  const typedNumber = findTypedNumber(match.wordMatches);
+  const {place, cost: houseNumberCost} = typedNumber
+    ? matchHouseNumber(placeIndex, match, typedNumber)
+    : {place: match.place, cost: Infinity};
 
   let cost = getMatchTypeCost(match, houseNumberCost < Infinity);
-  for (const {word, lowestCost} of wordMatches) {
+  for (const {word, lowestCost} of match.wordMatches) {
     const wordCost =
       word.text === typedNumber
         ? Math.min(lowestCost, houseNumberCost)

@@ -1,24 +1,14 @@
 import type {Place} from '@bonparat/contract';
 
 import type {Coordinates} from '../geometry';
-import {type IndexedPlace, PLACE_KINDS} from './indexFormat';
-import {
-  buildAddressExpressions,
-  buildWordExpressions,
-} from './matchExpressions';
-import {hasAddress, hasAllKeywords, matchPlace} from './matchPlace';
-import {MAX_CANDIDATE_COUNT, type PlaceIndex} from './PlaceIndex';
+import {hasAddress, hasShopName, type PlaceMatch} from './matchPlace';
+import type {PlaceIndex} from './PlaceIndex';
+import {PlaceMatcher} from './PlaceMatcher';
 import {parseQuery, type QueryWord} from './queryWords';
-import {MATCH_TYPE_COSTS, type RankedPlace, rankMatch} from './ranking';
+import {rankMatch} from './ranking';
 import {selectResults} from './selectResults';
-import {allowMisspelledPrefix, allowTypos} from './typos';
-
-function removePrefixVariants(word: QueryWord): QueryWord {
-  return {
-    ...word,
-    variants: word.variants.filter(variant => !variant.isPrefix),
-  };
-}
+import {allowDoubleTypo, allowMisspelledPrefix, allowTypo} from './typos';
+import type {Vocabulary} from './Vocabulary';
 
 /** Returns the queries that result from removing one space, as in "trink gut". */
 function joinAdjacentWords(words: QueryWord[]): QueryWord[][] {
@@ -30,69 +20,49 @@ function joinAdjacentWords(words: QueryWord[]): QueryWord[][] {
     );
 }
 
-/** Finds shops, streets and houses, reading `query` more loosely until something matches. */
+/** Reads `typedWords` more and more loosely until something matches. */
+function findMatches(
+  typedWords: QueryWord[],
+  matcher: PlaceMatcher,
+  vocabulary: Vocabulary,
+): PlaceMatch[] {
+  const literalMatches = matcher.matchAllKeywords(typedWords);
+  if (literalMatches.some(match => hasShopName(match) || hasAddress(match))) {
+    return literalMatches;
+  }
+
+  const correctedWords = typedWords.map(word => allowTypo(word, vocabulary));
+  let matches = matcher.matchAllKeywords(correctedWords);
+  if (literalMatches.length > 0) {
+    // In a whole country a misspelled shop often spells some street: "lidel", "Lidelstraße".
+    return [...literalMatches, ...matches.filter(hasShopName)];
+  }
+  if (matches.length === 0) {
+    matches = joinAdjacentWords(typedWords).flatMap(words =>
+      matcher.matchAllKeywords(words),
+    );
+  }
+  if (matches.length === 0) {
+    const words = correctedWords.map(word => allowDoubleTypo(word, vocabulary));
+    const lastWord = allowMisspelledPrefix(words[words.length - 1], vocabulary);
+    matches = matcher.matchAllKeywords(words.with(-1, lastWord));
+  }
+  return matches.length > 0 ? matches : matcher.matchAddress(typedWords);
+}
+
+/** Returns the shops, streets and houses that match `query`, best first. */
 export function searchPlaces(
   placeIndex: PlaceIndex,
   query: string,
   position: Coordinates | null,
 ): Place[] {
-  function findCandidates(expressions: string[]): IndexedPlace[] {
-    return expressions.flatMap(expression =>
-      PLACE_KINDS.flatMap(kind =>
-        placeIndex.findPlaces(expression, kind, position),
-      ),
-    );
-  }
-
-  function searchAllKeywords(words: QueryWord[]): RankedPlace[] {
-    const candidates = findCandidates(buildWordExpressions(words));
-    if (candidates.length >= MAX_CANDIDATE_COUNT) {
-      // Prefix matches may have displaced the matches of whole words.
-      candidates.push(
-        ...findCandidates(
-          buildWordExpressions(words.map(removePrefixVariants)),
-        ),
-      );
-    }
-    return candidates
-      .map(place => matchPlace(place, words))
-      .filter(hasAllKeywords)
-      .map(match => rankMatch(placeIndex, match, position));
-  }
-
-  /** Finds an address next to words that the data lacks, such as an unmapped shop or a district. */
-  function searchAddress(words: QueryWord[]): RankedPlace[] {
-    return findCandidates(buildAddressExpressions(words))
-      .map(place => matchPlace(place, words))
-      .filter(hasAddress)
-      .map(match => rankMatch(placeIndex, match, position));
-  }
-
-  const typedWords = parseQuery(query);
-  if (typedWords.length === 0) {
+  const words = parseQuery(query);
+  if (words.length === 0) {
     return [];
   }
-  const {vocabulary} = placeIndex;
-  const results = searchAllKeywords(typedWords);
-  // In a whole country most typos spell some street, so such a match does not end the search.
-  if (results.every(result => result.cost >= MATCH_TYPE_COSTS.street)) {
-    results.push(...searchAllKeywords(allowTypos(typedWords, vocabulary, 1)));
-  }
-  if (results.length === 0) {
-    results.push(...joinAdjacentWords(typedWords).flatMap(searchAllKeywords));
-  }
-  if (results.length === 0) {
-    results.push(
-      ...searchAllKeywords(
-        allowMisspelledPrefix(
-          allowTypos(typedWords, vocabulary, 2),
-          vocabulary,
-        ),
-      ),
-    );
-  }
-  if (results.length === 0) {
-    results.push(...searchAddress(typedWords));
-  }
-  return selectResults(results);
+  const matcher = new PlaceMatcher(placeIndex, position);
+  const matches = findMatches(words, matcher, placeIndex.vocabulary);
+  return selectResults(
+    matches.map(match => rankMatch(placeIndex, match, position)),
+  );
 }

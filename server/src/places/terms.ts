@@ -9,7 +9,7 @@ export interface PlaceTerms {
 }
 
 /** Endings that people write both joined and apart, as in "Linzergasse" and "Linzer Gasse". */
-export const COMPOUND_SUFFIXES = [
+const COMPOUND_SUFFIXES = [
   'strasse',
   'gasse',
   'weg',
@@ -24,7 +24,7 @@ export const COMPOUND_SUFFIXES = [
 ];
 
 const COMPOUND_PATTERN = new RegExp(
-  `^(.{3,})(${COMPOUND_SUFFIXES.join('|')})$`,
+  `^(.{2,})(${COMPOUND_SUFFIXES.join('|')})$`,
 );
 
 const ALDI_REGIONS = ['sud', 'nord'];
@@ -48,6 +48,10 @@ export function expandAbbreviation(word: string): string {
   return word.replace(/str$/, 'strasse');
 }
 
+export function isCompoundSuffix(word: string): boolean {
+  return COMPOUND_SUFFIXES.includes(expandAbbreviation(word));
+}
+
 function splitCompound(word: string): string[] {
   return COMPOUND_PATTERN.exec(word)?.slice(1) ?? [word];
 }
@@ -68,7 +72,7 @@ function getTerms(text: string): string[] {
   const terms = new Set([...words, ...words.flatMap(splitCompound)]);
   words.forEach((word, index) => {
     terms.add(SYNONYMS.get(word) ?? word);
-    if (index > 0 && COMPOUND_SUFFIXES.includes(word)) {
+    if (index > 0 && isCompoundSuffix(word)) {
       terms.add(words[index - 1] + word);
     }
   });

@@ -1,64 +1,87 @@
 import type {QueryWord, WordVariant} from './queryWords';
-import {expandAbbreviation, getStreetParts} from './terms';
+import {expandAbbreviation, isCompoundSuffix} from './terms';
 import type {Vocabulary} from './Vocabulary';
 
 // Above the highest distance cost, so "Homburg" is not read as a nearby "Hamburg".
-const COST_PER_EDIT = 1.2;
-const MISSPELLED_PREFIX_COST = 2;
+const TYPO_COST = 1.2;
+const UNLIKELY_TYPO_COST = 2;
 const MIN_LENGTH_FOR_ONE_EDIT = 3;
-const MIN_LENGTH_FOR_TWO_EDITS = 7;
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
 const MIN_MISSPELLED_PREFIX_LENGTH = 5;
 const MAX_VARIANT_COUNT = 100;
 
-function getEditLimit(text: string): number {
-  if (/\d/.test(text) || text.length < MIN_LENGTH_FOR_ONE_EDIT) {
+// "wge" means "weg", and FTS5 is slow to merge many other corrections with such a term.
+const FREQUENT_TERMS = ['strasse', 'weg', 'gasse'];
+
+function getEditLimit({text, stem, role}: QueryWord): number {
+  if (
+    role !== 'keyword' ||
+    isCompoundSuffix(text) ||
+    /\d/.test(text) ||
+    text.length < MIN_LENGTH_FOR_ONE_EDIT
+  ) {
     return 0;
   }
   // The suffix does not count: "Waldstraße" and "Feldstraße" are different streets.
-  const [stem] = getStreetParts(text);
   return stem.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
 }
 
-function addVariants(word: QueryWord, variants: WordVariant[]): QueryWord {
-  return {
-    ...word,
-    variants: [...word.variants, ...variants.slice(0, MAX_VARIANT_COUNT)],
-  };
+function addVariants(
+  word: QueryWord,
+  terms: string[],
+  reading: Omit<WordVariant, 'term'>,
+): QueryWord {
+  const frequentTerms = terms.filter(term => FREQUENT_TERMS.includes(term));
+  const variants = [
+    ...new Set(frequentTerms.length > 0 ? frequentTerms : terms),
+  ]
+    .slice(0, MAX_VARIANT_COUNT)
+    .map(term => ({term, ...reading}));
+  return {...word, variants: [...word.variants, ...variants]};
 }
 
-/** Lets each word also match the terms within `maxEditCount` edits, or fewer if it is short. */
-export function allowTypos(
-  words: QueryWord[],
+function findCorrections(
+  word: QueryWord,
   vocabulary: Vocabulary,
-  maxEditCount: number,
-): QueryWord[] {
-  return words.map(word => {
-    const editLimit = Math.min(maxEditCount, getEditLimit(word.text));
-    const variants = vocabulary
-      .findSimilarTerms(expandAbbreviation(word.text), editLimit)
-      .map(({term, editCount}) => ({
-        term,
-        isPrefix: false,
-        cost: editCount * COST_PER_EDIT,
-      }));
-    return addVariants(word, variants);
-  });
-}
-
-/** Lets the last word be both unfinished and misspelled. */
-export function allowMisspelledPrefix(
-  words: QueryWord[],
-  vocabulary: Vocabulary,
-): QueryWord[] {
-  const lastWord = words[words.length - 1];
-  if (
-    lastWord.text.length < MIN_MISSPELLED_PREFIX_LENGTH ||
-    getEditLimit(lastWord.text) === 0
-  ) {
-    return words;
+  editCount: number,
+): string[] {
+  if (getEditLimit(word) < editCount) {
+    return [];
   }
-  const variants = vocabulary
-    .findSimilarPrefixes(lastWord.text)
-    .map(term => ({term, isPrefix: true, cost: MISSPELLED_PREFIX_COST}));
-  return words.with(-1, addVariants(lastWord, variants));
+  return [...new Set([word.text, word.typedLetters])].flatMap(spelling =>
+    vocabulary.findSimilarTerms(expandAbbreviation(spelling), editCount),
+  );
+}
+
+/** Lets `word` also match the terms that are one edit away. */
+export function allowTypo(word: QueryWord, vocabulary: Vocabulary): QueryWord {
+  const terms = findCorrections(word, vocabulary, 1);
+  return addVariants(word, terms, {isPrefix: false, cost: TYPO_COST});
+}
+
+/** Lets a long `word` also match the terms that are two edits away. */
+export function allowDoubleTypo(
+  word: QueryWord,
+  vocabulary: Vocabulary,
+): QueryWord {
+  const terms = findCorrections(word, vocabulary, 2);
+  return addVariants(word, terms, {isPrefix: false, cost: UNLIKELY_TYPO_COST});
+}
+
+/** Lets `word` be both unfinished and misspelled. */
+export function allowMisspelledPrefix(
+  word: QueryWord,
+  vocabulary: Vocabulary,
+): QueryWord {
+  if (
+    word.text.length < MIN_MISSPELLED_PREFIX_LENGTH ||
+    getEditLimit(word) === 0
+  ) {
+    return word;
+  }
+  const prefixes = vocabulary.findSimilarPrefixes(word.text);
+  return addVariants(word, prefixes, {
+    isPrefix: true,
+    cost: UNLIKELY_TYPO_COST,
+  });
 }

@@ -10,7 +10,7 @@ const MAX_TILE_CACHE_BYTES = 256 * 1024 * 1024;
 export function createValhallaConfig(tileDirectory: string): ValhallaConfig {
   return {
     ...defaults,
-    // Valhalla's log can hold the coordinates of a request.
+    // Valhalla writes its own log, past the serializers that keep requests private.
     logging: {type: ''},
     mjolnir: {
       ...defaults.mjolnir,
