@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import {getButton} from '../../test/e2e/support/preview';
 import {test} from './support';
 
@@ -12,12 +14,26 @@ async function openAddSheetItem(page, t, titleKey) {
   await getButton(page, t(titleKey)).click();
 }
 
-test('scanning', async ({page, t, saveScreenshot}) => {
+/** Returns the sample photo with its barcode in the middle, as a shopper would hold it. */
+async function createCenteredSample() {
+  const sample = sharp('dev/samples/penny-code128.jpg');
+  const {width, height} = await sample.metadata();
+  const offset = Math.round(height * 0.32);
+  const buffer = await sample
+    .extract({left: 0, top: offset, width, height: height - offset})
+    .extend({bottom: offset, extendWith: 'copy'})
+    .toBuffer();
+  return {name: 'receipt.jpg', mimeType: 'image/jpeg', buffer};
+}
+
+test('scanning', async ({page, locale, t, saveScreenshot}) => {
   await openAddSheetItem(page, t, 'wallet.scanCode');
-  await getButton(page, 'Code 128').click();
+  await page
+    .locator('input[type=file]')
+    .setInputFiles(await createCenteredSample());
   await page
     .getByLabel(t('receiptForm.amount'))
-    .fill(t('common.tabs.wallet') === 'Bons' ? '3,25' : '3.25');
+    .fill((11.95).toLocaleString(locale));
   await page.getByRole('radio', {name: 'REWE'}).click();
   await saveScreenshot('form-scanned');
   await getButton(page, t('receiptForm.saveAndScanNext')).click();

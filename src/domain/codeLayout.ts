@@ -4,7 +4,7 @@ import {getTotalModules, type CodeSymbol} from './codeSymbol';
 const MAX_LINEAR_MODULE_DP = 4;
 const MAX_MATRIX_MODULE_DP = 12;
 const MIN_UPRIGHT_MODULE_DP = 1.5;
-const MAX_BAR_LENGTH_DP = 220;
+const MAX_BAR_LENGTH_DP = 210;
 const SMALLER_SCALE = 0.67;
 
 interface CodeLayoutOptions {
@@ -18,7 +18,6 @@ interface CodeLayoutOptions {
 
 /** The size is in dp and includes the quiet zones. */
 export interface CodeLayout extends Size {
-  modulePixels: number;
   isRotated: boolean;
 }
 
@@ -78,5 +77,5 @@ export function computeCodeLayout(
   const [width, height] = isRotated
     ? [barLength, codeLength]
     : [codeLength, barLength];
-  return {width, height, modulePixels, isRotated};
+  return {width, height, isRotated};
 }

@@ -23,7 +23,7 @@ import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export const RootStack = memo(function RootStack(): ReactNode {
+function RootStackScreens(): ReactNode {
   const {t} = useTranslation();
 
   // Full-screen views are pushed, not presented as native modals, which would hide the toast.
@@ -109,4 +109,7 @@ export const RootStack = memo(function RootStack(): ReactNode {
       </Stack.Group>
     </Stack.Navigator>
   );
-});
+}
+
+// Its parent renders on every navigation, to update the status bar.
+export const RootStack = memo(RootStackScreens);

@@ -7,6 +7,7 @@ globalThis.self = globalThis;
 
 // The phone's FormData takes {uri, name, type} parts, and axios captures the class on load.
 globalThis.FormData =
+  // eslint-disable-next-line @react-native/no-deep-imports -- It has no top-level export.
   require('react-native/Libraries/Network/FormData').default;
 
 require('@shopify/flash-list/jestSetup');

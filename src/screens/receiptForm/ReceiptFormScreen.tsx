@@ -1,10 +1,8 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {FormProvider, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import uuid from 'react-native-uuid';
 
-import {AppButton} from '../../components/AppButton';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {SectionCard} from '../../components/SectionCard';
 import {useAppSelector} from '../../state/hooks';
@@ -18,6 +16,7 @@ import {NoteField} from './NoteField';
 import {PhotoTile} from './PhotoTile';
 import {RecognitionNotice} from './RecognitionNotice';
 import {RecognitionProgress} from './RecognitionProgress';
+import {SaveButtons} from './SaveButtons';
 import {StatusField} from './StatusField';
 import {StoreField} from './StoreField';
 import {useDuplicateCheck} from './useDuplicateCheck';
@@ -37,7 +36,6 @@ export function ReceiptFormScreen({
   route,
 }: RootScreenProps<'ReceiptForm'>): ReactNode {
   const {origin} = route.params;
-  const {t} = useTranslation();
   const [recordId] = useState(() => resolveRecordId(origin));
   const storedReceipt = useAppSelector(state =>
     selectReceiptById(state, recordId),
@@ -76,25 +74,13 @@ export function ReceiptFormScreen({
     <FormProvider {...form}>
       <ScrollScreen
         footer={
-          <View style={styles.buttons}>
-            {origin.kind === 'scan' && (
-              <View style={styles.wideButton}>
-                <AppButton
-                  title={t('receiptForm.saveAndScanNext')}
-                  variant="secondary"
-                  isDisabled={!isValid}
-                  onPress={exits.saveAndScanNext}
-                />
-              </View>
-            )}
-            <View style={styles.button}>
-              <AppButton
-                title={t('common.save')}
-                isDisabled={!isValid}
-                onPress={exits.saveAndClose}
-              />
-            </View>
-          </View>
+          <SaveButtons
+            isDisabled={!isValid}
+            onSave={exits.saveAndClose}
+            onSaveAndScanNext={
+              origin.kind === 'scan' ? exits.saveAndScanNext : undefined
+            }
+          />
         }>
         {attempt !== null && attempt.photoRef === photoRef && (
           <RecognitionNotice
@@ -129,10 +115,6 @@ export function ReceiptFormScreen({
 }
 
 const styles = StyleSheet.create({
-  // The buttons stay in one row, because the keyboard leaves no height for two.
-  buttons: {flexDirection: 'row', gap: 10},
-  wideButton: {flex: 4},
-  button: {flexGrow: 1},
   wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

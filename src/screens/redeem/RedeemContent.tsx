@@ -4,8 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {AppButton} from '../../components/AppButton';
 import {AppText} from '../../components/AppText';
-import {Chip} from '../../components/Chip';
-import {ChipRow} from '../../components/ChipRow';
+import {CodeImage} from '../../components/CodeImage';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
 import {ZoomablePhoto} from '../../components/ZoomablePhoto';
@@ -16,43 +15,40 @@ import {
 } from '../../domain/codes';
 import type {Size} from '../../types/geometry';
 import type {Receipt} from '../../types/receipt';
-import {CodeImage} from '../../components/CodeImage';
 import {useReceiptActions} from '../receipt/useReceiptActions';
+import {CodeControls} from './CodeControls';
 import {RedeemFacts} from './RedeemFacts';
 import {useCodeDrawing} from './useCodeDrawing';
 
-// The digits, the controls and the amount stay in view below the code, except on a short screen.
-const HEIGHT_BELOW_CODE = 190;
-const MIN_CODE_AREA_HEIGHT = 360;
+// The digits, the controls and the facts.
+const HEIGHT_BELOW_CODE = 200;
+// The first line of digits. The rest scrolls, because a long code needs the height more.
+const COMPACT_HEIGHT_BELOW_CODE = 20;
 
 interface RedeemContentProps {
   receipt: Receipt;
   viewport: Size;
-}
-
-function getCodeBounds({width, height}: Size): Size {
-  return {
-    width,
-    height: Math.max(
-      height - HEIGHT_BELOW_CODE,
-      Math.min(height, MIN_CODE_AREA_HEIGHT),
-    ),
-  };
+  /** On a short screen, which shows the facts outside this scrolling content. */
+  isCompact: boolean;
 }
 
 export function RedeemContent({
   receipt,
   viewport,
+  isCompact,
 }: RedeemContentProps): ReactNode {
   const {t} = useTranslation();
   const {openEditForm} = useReceiptActions();
-  const bounds = getCodeBounds(viewport);
+  const bounds = {
+    width: viewport.width,
+    height:
+      viewport.height -
+      (isCompact ? COMPACT_HEIGHT_BELOW_CODE : HEIGHT_BELOW_CODE),
+  };
   const receiptCode = useMemo(() => getReceiptCode(receipt), [receipt]);
-  const {drawing, isSmaller, toggleRotation, toggleSize} = useCodeDrawing(
-    receiptCode,
-    bounds,
-  );
+  const codeDrawing = useCodeDrawing(receiptCode, bounds);
   const [photoReceiptId, setPhotoReceiptId] = useState<string | null>(null);
+  const {drawing} = codeDrawing;
   const {photoRef} = receipt;
   const isCodeShown = drawing !== null && photoReceiptId !== receipt.id;
 
@@ -69,12 +65,7 @@ export function RedeemContent({
             styles.code,
             drawing.layout.width > drawing.layout.height && styles.uprightBars,
           ]}>
-          <CodeImage
-            symbol={drawing.symbol}
-            width={drawing.layout.width}
-            height={drawing.layout.height}
-            isRotated={drawing.layout.isRotated}
-          />
+          <CodeImage symbol={drawing.symbol} {...drawing.layout} />
         </View>
       )}
       {!isCodeShown && photoRef !== null && (
@@ -93,59 +84,34 @@ export function RedeemContent({
           />
         </EmptyState>
       )}
-      <View style={styles.details}>
-        {receiptCode !== null && drawing === null && (
-          <Notice
-            color="warning"
-            icon="warning-amber"
-            message={t('redeem.undrawableCode')}
-          />
-        )}
-        {receiptCode !== null && (
+      {receiptCode !== null && (
+        <View style={styles.details}>
           <AppText
             selectable
-            variant="heading"
+            variant={isCompact ? 'bodyStrong' : 'heading'}
             isCentered
             style={styles.digits}>
             {formatCodeText(receiptCode.code)}
           </AppText>
-        )}
-        {drawing !== null && (
-          <ChipRow isCentered>
-            {isCodeShown && drawing.symbol.kind === 'linear' && (
-              <Chip
-                title={t('redeem.rotate')}
-                icon="screen-rotation"
-                onPress={toggleRotation}
-              />
-            )}
-            {isCodeShown && (
-              <Chip
-                title={t('redeem.smaller')}
-                icon="zoom-out"
-                role="checkbox"
-                isSelected={isSmaller}
-                onPress={toggleSize}
-              />
-            )}
-            {isCodeShown && photoRef !== null && (
-              <Chip
-                title={t('redeem.showPhoto')}
-                icon="image"
-                onPress={() => setPhotoReceiptId(receipt.id)}
-              />
-            )}
-            {!isCodeShown && (
-              <Chip
-                title={t('redeem.showCode')}
-                icon="qr-code-2"
-                onPress={() => setPhotoReceiptId(null)}
-              />
-            )}
-          </ChipRow>
-        )}
-      </View>
-      <RedeemFacts receipt={receipt} />
+          {drawing === null ? (
+            <Notice
+              color="warning"
+              icon="warning-amber"
+              message={t('redeem.undrawableCode')}
+            />
+          ) : (
+            <CodeControls
+              codeDrawing={codeDrawing}
+              isCodeShown={isCodeShown}
+              hasPhoto={photoRef !== null}
+              onTogglePhoto={() =>
+                setPhotoReceiptId(isCodeShown ? receipt.id : null)
+              }
+            />
+          )}
+        </View>
+      )}
+      {!isCompact && <RedeemFacts receipt={receipt} />}
     </ScrollView>
   );
 }
@@ -153,7 +119,7 @@ export function RedeemContent({
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
   code: {alignSelf: 'center'},
-  uprightBars: {marginTop: 32},
-  details: {gap: 14, paddingHorizontal: 16, paddingTop: 12},
+  uprightBars: {marginTop: 32, marginBottom: 8},
+  details: {gap: 14, paddingHorizontal: 16, paddingVertical: 6},
   digits: {fontVariant: ['tabular-nums']},
 });

@@ -13,12 +13,14 @@ import {selectReceiptById} from '../../state/selectors';
 import {COLORS} from '../../theme/colors';
 import type {RootScreenProps} from '../../types/navigation';
 import {RedeemContent} from './RedeemContent';
+import {RedeemFacts} from './RedeemFacts';
 import {RedeemFooter} from './RedeemFooter';
 import {StepProgress} from './StepProgress';
 import {useMaxBrightness} from './useMaxBrightness';
 import {useRedeemSteps} from './useRedeemSteps';
 
 const ESTIMATED_BARS_HEIGHT = 140;
+const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 export function RedeemScreen({
   navigation,
@@ -28,9 +30,11 @@ export function RedeemScreen({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
+  const safeHeight = height - insets.top - insets.bottom;
+  const isCompact = safeHeight < MIN_FULL_LAYOUT_HEIGHT;
   const [viewport, handleLayout] = useLayoutSize({
     width,
-    height: height - insets.top - insets.bottom - ESTIMATED_BARS_HEIGHT,
+    height: safeHeight - ESTIMATED_BARS_HEIGHT,
   });
   const steps = useRedeemSteps(receiptIds);
   const receipt = useAppSelector(state =>
@@ -68,8 +72,15 @@ export function RedeemScreen({
           <StepProgress index={steps.index} stepCount={receiptIds.length} />
         )}
         <View onLayout={handleLayout} style={styles.viewport}>
-          {receipt && <RedeemContent receipt={receipt} viewport={viewport} />}
+          {receipt && (
+            <RedeemContent
+              receipt={receipt}
+              viewport={viewport}
+              isCompact={isCompact}
+            />
+          )}
         </View>
+        {receipt && isCompact && <RedeemFacts receipt={receipt} isCompact />}
         {receipt && (
           <RedeemFooter receipt={receipt} steps={steps} hasSteps={hasSteps} />
         )}

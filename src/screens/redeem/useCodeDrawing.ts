@@ -6,7 +6,7 @@ import {encodeSymbol, type CodeSymbol} from '../../domain/codeSymbol';
 import type {Size} from '../../types/geometry';
 import type {ReceiptCode} from '../../types/receipt';
 
-interface CodeDrawing {
+export interface CodeDrawing {
   /** Null without a code, and for a code that cannot be drawn exactly within the bounds. */
   drawing: {symbol: CodeSymbol; layout: CodeLayout} | null;
   isSmaller: boolean;

@@ -11,7 +11,7 @@ import type {Receipt} from '../../types/receipt';
 import {ReceiptRow, type ReceiptRowProps} from './ReceiptRow';
 import {SwipeAction} from './SwipeAction';
 
-export const SwipeableReceiptRow = memo(function SwipeableReceiptRow(
+function SwipeableRow(
   props: ReceiptRowProps,
 ): ReactNode {
   const {receipt, actions} = props;
@@ -74,7 +74,9 @@ export const SwipeableReceiptRow = memo(function SwipeableReceiptRow(
       <ReceiptRow {...props} />
     </ReanimatedSwipeable>
   );
-});
+}
+
+export const SwipeableReceiptRow = memo(SwipeableRow);
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row'},

@@ -23,8 +23,8 @@ function WalletHeader(): ReactNode {
   return (
     <>
       <BalanceCard />
-      <ReminderOfferCard />
       <PendingPhotosCard />
+      <ReminderOfferCard />
     </>
   );
 }
