@@ -6,6 +6,7 @@ import {ReceiptGlyph} from '../../components/ReceiptGlyph';
 import {useColors} from '../../context/ThemeContext';
 import type {ReminderContent} from '../../domain/reminderTriggers';
 import {CARD_RADIUS, INPUT_RADIUS} from '../../theme/metrics';
+import {useHasLargeText} from './useHasLargeText';
 
 const APP_ICON_SIZE = 40;
 
@@ -19,16 +20,19 @@ export function NotificationPreview({
   time,
 }: NotificationPreviewProps): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View accessible style={[styles.preview, {backgroundColor: colors.input}]}>
-      <View style={[styles.appIcon, {backgroundColor: colors.primary}]}>
-        <ReceiptGlyph
-          size={APP_ICON_SIZE}
-          paperColor={colors.onFill}
-          bottleColor={colors.primary}
-        />
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.appIcon, {backgroundColor: colors.primary}]}>
+          <ReceiptGlyph
+            size={APP_ICON_SIZE}
+            paperColor={colors.onFill}
+            bottleColor={colors.primary}
+          />
+        </View>
+      )}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <AppText variant="bodyStrong" style={styles.title}>

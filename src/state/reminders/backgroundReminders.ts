@@ -4,6 +4,7 @@ import {reconcileReminders} from './reconcileReminders';
 import {getPlanFromTriggers, getPlanFromWallet} from './reminderPlan';
 
 const SECOND_PASS_DELAY_MS = 1000;
+const SECOND_PASS_TIMEOUT_MS = 60_000;
 
 /** Reads storage and never writes it, because the app can be running with a Redux store of its own. */
 async function reconcileFromStorage(
@@ -29,12 +30,16 @@ async function reconcileFromStorage(
 /** Renews the triggers after each delivery, which keeps them at their local time while the app stays closed. */
 export function registerBackgroundReminders(services: Services): void {
   services.notifications.setDeliveryHandler(async deliveredId => {
+    const deadline = Date.now() + SECOND_PASS_TIMEOUT_MS;
     // The first pass cannot wait, because Notifee holds no wake lock.
     await reconcileFromStorage(services, deliveredId);
     // Notifee reports a delivery before it re-arms the old trigger, which can overwrite the first pass.
     await new Promise<void>(resolve =>
       setTimeout(resolve, SECOND_PASS_DELAY_MS),
     );
-    await reconcileFromStorage(services, deliveredId);
+    // Android can suspend the timer for days. By then `deliveredId` would skip the next reminder.
+    if (Date.now() < deadline) {
+      await reconcileFromStorage(services, deliveredId);
+    }
   });
 }

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import {formatDate, formatDateTime} from '../../../src/domain/dates';
 import {appActivated} from '../../../src/state/appActions';
 import {STORAGE_KEY} from '../../../src/state/persistence/storedWallet';
+import {registerBackgroundReminders} from '../../../src/state/reminders/backgroundReminders';
 import {
   deliverReminder,
   getAlarmTimes,
@@ -83,9 +84,29 @@ it('corrects the old trigger that Notifee re-arms over the renewed one', async (
   expect(getAlarmTimes(notifications)).toEqual(['29.03.2027, 17:30']);
 });
 
+it("keeps next week's reminder if the handler is suspended until that day", async () => {
+  const {notifications} = await launchApp({reminderSettings: {weekdays: [1]}});
+  setLocalTime('2027-01-11T17:30');
+  notifications.fireAlarm('reminder-1');
+  await jest.advanceTimersByTimeAsync(200);
+
+  setLocalTime('2027-01-18T09:00');
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(getAlarmTimes(notifications)).toEqual(['18.01.2027, 17:30']);
+});
+
 describe('an alarm that a clock change has made an hour early', () => {
+  /** The handler does not run in the last week of summer time, so the alarm repeats after 168 hours. */
   async function deliverEarly() {
+    setLocalTime('2027-10-25T09:00');
     const app = await launchApp({reminderSettings: {weekdays: [1]}});
+    app.notifications.setDeliveryHandler(async () => {});
+    setLocalTime('2027-10-25T17:30');
+    await deliverReminder(app.notifications, 'reminder-1');
+    expect(getAlarmTimes(app.notifications)).toEqual(['01.11.2027, 16:30']);
+
+    registerBackgroundReminders(app.services);
     setLocalTime('2027-11-01T16:30');
     await deliverReminder(app.notifications, 'reminder-1');
     return app;
