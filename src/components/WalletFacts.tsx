@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {sumAmountCents} from '../domain/money';
 import {useFormatters} from '../i18n/useFormatters';
 import type {Receipt} from '../types/receipt';
-import {joinParts} from '../utils/joinParts';
 import {FactRow} from './FactRow';
 import {ListCard} from './ListCard';
 
@@ -29,10 +28,7 @@ export function WalletFacts({
     <ListCard>
       <FactRow
         label={t('backup.facts.openReceipts')}
-        value={joinParts([
-          String(openCount),
-          openCount > 0 && formatAmount(sumAmountCents(openReceipts)),
-        ])}
+        value={`${openCount} (${formatAmount(sumAmountCents(openReceipts))})`}
       />
       <FactRow
         label={t('backup.facts.redeemedReceipts')}

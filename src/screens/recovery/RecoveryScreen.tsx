@@ -19,13 +19,14 @@ interface RecoveryScreenProps {
 }
 
 export function RecoveryScreen({
-  failure: {storageFault, snapshotFault, restoreOffer, rawData},
+  failure,
   onRetry,
   onOpenWallet,
 }: RecoveryScreenProps): ReactNode {
   const {t} = useTranslation();
+  const {storageFault, snapshotFault, restoreOffer, rawData} = failure;
   const {restoreWallet, saveRawData, confirmReset} = useRecoveryActions(
-    storageFault,
+    failure,
     onOpenWallet,
   );
 

@@ -5,7 +5,7 @@ import {showToast} from '../../components/Toast';
 import {useServices} from '../../context/ServicesContext';
 import {createFileName} from '../../domain/backup/serializeBackup';
 import {createEmptyWallet} from '../../domain/wallet';
-import type {CopyFault} from '../../state/persistence/readWalletCopy';
+import type {LoadFailure} from '../../state/persistence/createWalletLoader';
 import type {Wallet} from '../../types/wallet';
 
 interface RecoveryActions {
@@ -14,9 +14,9 @@ interface RecoveryActions {
   confirmReset(): void;
 }
 
-/** `openWallet` starts the app with a wallet, which then overwrites what storage holds. */
+/** `openWallet` starts the app with a wallet, which then overwrites storage and the snapshot. */
 export function useRecoveryActions(
-  storageFault: CopyFault,
+  {storageFault, snapshotFault}: LoadFailure,
   openWallet: (wallet: Wallet) => void,
 ): RecoveryActions {
   const {t} = useTranslation();
@@ -39,7 +39,9 @@ export function useRecoveryActions(
 
   return {
     restoreWallet(wallet) {
-      if (storageFault === 'missing') {
+      const overwritesNothing =
+        storageFault === 'missing' && snapshotFault !== 'corrupt';
+      if (overwritesNothing) {
         openWallet(wallet);
       } else {
         confirmOverwrite('restore', wallet);

@@ -147,7 +147,7 @@ describe('the snapshot', () => {
     await renderWithFault('empty storage');
 
     expect(screen.getByText(/^Saved on 02\.01\.2027, 10:30/)).toBeOnTheScreen();
-    expect(screen.getByText('1 · €3.25')).toBeOnTheScreen();
+    expect(screen.getByText('1 (€3.25)')).toBeOnTheScreen();
   });
 
   it('is restored into empty storage for good', async () => {
@@ -200,6 +200,14 @@ it('restores the photos as pending photos if nothing else is left', async () => 
   expect(getStoredWallet(services).pendingPhotos).toMatchObject([
     {photoRef: 'a.jpg'},
   ]);
+});
+
+it('asks before the photos replace a damaged snapshot', async () => {
+  await renderWithFault('empty storage', TRUNCATED_STATE);
+
+  await pressButton('Restore photos');
+
+  expect(screen.getByText('Replace the saved data?')).toBeOnTheScreen();
 });
 
 describe('Save raw data', () => {
