@@ -1,5 +1,10 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import {useColors} from '../context/ThemeContext';
 import {AppText} from './AppText';
@@ -11,6 +16,8 @@ const TONE_COLORS = {
   success: {background: 'successFill', content: 'onFill'},
   warning: {background: 'warningTint', content: 'warning'},
 } as const;
+// Grows with the font scale, so that large text moves below the icon.
+const MIN_TEXT_WIDTH = 160;
 
 interface IntroCardProps {
   icon: IconName;
@@ -29,14 +36,23 @@ export function IntroCard({
   children,
 }: IntroCardProps): ReactNode {
   const colors = useColors();
+  const {fontScale} = useWindowDimensions();
   const {background, content} = TONE_COLORS[tone];
+
+  // A screen reader would otherwise miss an outcome that replaces the focused control.
+  useEffect(() => {
+    if (tone !== 'neutral') {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [title, tone]);
+
   return (
     <SectionCard>
       <View style={styles.header}>
         <View style={[styles.icon, {backgroundColor: colors[background]}]}>
           <Icon name={icon} color={content} size={26} />
         </View>
-        <View aria-live="polite" style={styles.texts}>
+        <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
@@ -51,7 +67,7 @@ export function IntroCard({
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', gap: 14},
+  header: {flexDirection: 'row', flexWrap: 'wrap', gap: 14},
   icon: {
     width: 48,
     height: 48,
@@ -59,5 +75,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  texts: {flex: 1, gap: 4, justifyContent: 'center'},
+  texts: {flexGrow: 1, flexShrink: 1, gap: 4, justifyContent: 'center'},
 });

@@ -1,3 +1,5 @@
+import type {z} from 'zod';
+
 import type {AppSettings, ReminderSettings} from '../../types/settings';
 import type {WalletRecords} from '../../types/wallet';
 import {
@@ -39,7 +41,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseSections(text: string): ReturnType<typeof sectionsSchema.parse> {
+function parseSections(text: string): z.output<typeof sectionsSchema> {
   const content = parseJson(text);
   const header = headerSchema.safeParse(content);
   if (!header.success) {

@@ -27,7 +27,8 @@ const en = {
   manualEntryTitle: 'Ask staff about older receipts',
   validity: {
     title: 'Valid for three years',
-    message: 'They count from the end of the year in which it was printed.',
+    message:
+      'The period starts at the end of the year in which the receipt was printed.',
   },
 };
 
@@ -60,7 +61,8 @@ const de: typeof en = {
   manualEntryTitle: 'Frag bei älteren Bons nach',
   validity: {
     title: 'Drei Jahre gültig',
-    message: 'Die Frist beginnt am Ende des Jahres, in dem er gedruckt wurde.',
+    message:
+      'Die Frist beginnt am Ende des Jahres, in dem der Bon gedruckt wurde.',
   },
 };
 

@@ -11,7 +11,7 @@ export function CreditsCard(): ReactNode {
     ['places', t('about.openStreetMapCredit')],
     ['routing', 'Valhalla (MIT)'],
     ['recognition', 'PaddleOCR, ZXing-C++ (Apache 2.0)'],
-    ['codes', 'Google ML Kit, bwip-js (MIT)'],
+    ['codes', 'bwip-js (MIT), Google ML Kit'],
     ['charts', 'Apache ECharts (Apache 2.0)'],
     ['typeface', 'Inter (SIL Open Font License)'],
     ['icons', 'Material Icons (Apache 2.0)'],
