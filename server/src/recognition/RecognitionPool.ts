@@ -4,7 +4,7 @@ import workerpool, {type Pool} from 'workerpool';
 import {HttpError} from '../HttpError';
 
 interface RecognitionPoolOptions {
-  /** A workerpool script that exposes `recognizePhoto`. */
+  /** A workerpool script that exposes `recognizePhoto(photo, deadline)`. */
   workerPath: string;
   workerCount: number;
   maxQueueSize: number;
@@ -31,6 +31,8 @@ const FORK_OPTIONS: ForkOptions = {
     MALLOC_ARENA_MAX: '1',
   },
 };
+
+const CLOSE_TIMEOUT_MS = 2_000;
 
 // workerpool reports these two states by message only.
 const QUEUE_FULL_MESSAGE = 'Max queue size';
@@ -63,6 +65,7 @@ export class RecognitionPool {
 
   async recognizePhoto(photo: Buffer): Promise<RecognitionResult> {
     const {responseTimeoutMs} = this.options;
+    const deadline = Date.now() + responseTimeoutMs;
     let timer: NodeJS.Timeout | undefined;
     const timeout = new Promise<never>((_resolve, reject) => {
       timer = setTimeout(
@@ -71,25 +74,29 @@ export class RecognitionPool {
       );
     });
     try {
-      return await Promise.race([this.runTask(photo), timeout]);
+      return await Promise.race([this.runTask(photo, deadline), timeout]);
     } finally {
       clearTimeout(timer);
     }
   }
 
   async close(): Promise<void> {
-    await this.pool.terminate(true);
+    // workerpool waits forever for a worker that has already exited, as after Ctrl+C.
+    await this.pool.terminate(true, CLOSE_TIMEOUT_MS).catch(() => undefined);
   }
 
-  private async runTask(photo: Buffer): Promise<RecognitionResult> {
+  private async runTask(
+    photo: Buffer,
+    deadline: number,
+  ): Promise<RecognitionResult> {
     try {
       return await this.pool
-        .exec('recognizePhoto', [photo])
+        .exec('recognizePhoto', [photo, deadline])
         .timeout(this.options.taskTimeoutMs);
     } catch (error) {
       // workerpool notices an idle worker's exit only when it assigns a task to it.
       if ((error as Error).message === IDLE_WORKER_EXITED_MESSAGE) {
-        return this.runTask(photo);
+        return this.runTask(photo, deadline);
       }
       throw this.translateError(error as Error);
     }

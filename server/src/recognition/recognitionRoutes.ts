@@ -8,7 +8,7 @@ import {RecognitionPool} from './RecognitionPool';
 const CORES_PER_WORKER = 2;
 const MAX_WORKER_COUNT = 4;
 const QUEUE_SIZE_PER_WORKER = 16;
-const TASK_TIMEOUT_MS = 12_000;
+const TASK_TIMEOUT_MS = 15_000;
 /** The part of the client's timeout that is reserved for the upload. */
 const UPLOAD_ALLOWANCE_MS = 4_000;
 const RETRY_AFTER_SECONDS = 5;

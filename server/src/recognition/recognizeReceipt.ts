@@ -7,12 +7,17 @@ import type {TextModels} from './text/models';
 
 const WORD_PATTERN = /[a-z]{5}/i;
 
+/** `deadline` is the time, in epoch milliseconds, at which the request times out. */
 export async function recognizeReceipt(
   models: TextModels,
   photo: Buffer,
+  deadline: number,
 ): Promise<RecognitionResult> {
+  if (Date.now() > deadline) {
+    throw new Error(`deadline ${deadline} passed while the photo was queued`);
+  }
   const image = await decodePhoto(photo);
-  const {fields, rows} = await readFields(models, image);
+  const {fields, rows} = await readFields(models, image, deadline);
   const lines = rows.flatMap(row => row.lines);
   // A close-up of a code has no words; a parcel label or a bottle has other words than a receipt.
   const isUnrelated =

@@ -7,7 +7,8 @@ import {loadTextModels} from './text/models';
 async function startWorker(): Promise<void> {
   const [models] = await Promise.all([loadTextModels(), loadBarcodeDecoder()]);
   workerpool.worker({
-    recognizePhoto: (photo: Buffer) => recognizeReceipt(models, photo),
+    recognizePhoto: (photo: Buffer, deadline: number) =>
+      recognizeReceipt(models, photo, deadline),
   });
 }
 

@@ -14,6 +14,7 @@ export interface Amount {
 interface Candidate {
   cents: number;
   line: TextLine;
+  rowIndex: number;
   isLabelled: boolean;
 }
 
@@ -23,11 +24,12 @@ const MIN_UNCONFIRMED_DIGIT_CONFIDENCE = 0.85;
 /** The recognizer has no euro sign and omits it or reads it as one of these letters. */
 const CURRENCY_ONLY_PATTERN = /^\W*(euro?|[ec])?\W*$/i;
 
+function hasOtherLabel(text: string): boolean {
+  return hasKeyword(text, 'subtotal', 'tax', 'payment', 'container', 'crate');
+}
+
 function isTotalLabel(text: string): boolean {
-  return (
-    hasKeyword(text, 'total') &&
-    !hasKeyword(text, 'subtotal', 'tax', 'payment', 'container', 'crate')
-  );
+  return hasKeyword(text, 'total') && !hasOtherLabel(text);
 }
 
 function isAmountOnly(text: string): boolean {
@@ -55,26 +57,32 @@ function findCandidates(rows: TextRow[]): Candidate[] {
     const isLabelled = isTotalLabel(row.text) || isBelowLabel;
     const isBanner =
       isAmountOnly(line.text) &&
-      !hasKeyword(
-        row.text,
-        'subtotal',
-        'tax',
-        'payment',
-        'container',
-        'crate',
-      ) &&
+      !hasOtherLabel(row.text) &&
       line.box.height >= medianHeight * BANNER_HEIGHT_RATIO;
     return isLabelled || isBanner
-      ? [{cents: findAmounts(line.text).at(-1)!, line, isLabelled}]
+      ? [
+          {
+            cents: findAmounts(line.text).at(-1)!,
+            line,
+            rowIndex: index,
+            isLabelled,
+          },
+        ]
       : [];
   });
 }
 
-/** Detects a section's subtotal or a dropped digit: no part of a receipt exceeds its total. */
-function isTooSmall(cents: number, rows: TextRow[], items: Item[]): boolean {
-  return (
-    sumItemCents(items.filter(item => item.count !== null)) > cents ||
-    rows.some(({text}) => isAmountOnly(text) && findAmounts(text)[0] > cents)
+/** Detects a section's subtotal, which is the best candidate when the total is unreadable. */
+function isSubtotal({cents, rowIndex}: Candidate, rows: TextRow[]): boolean {
+  const label = /^[a-z]{5,}/i.exec(rows[rowIndex].text)?.[0];
+  const lastRowWithLabel =
+    label &&
+    rows.findLast(({text}) => text.startsWith(label) && isTotalLabel(text));
+  if (lastRowWithLabel && !findAmounts(lastRowWithLabel.text).includes(cents)) {
+    return true;
+  }
+  return rows.some(
+    ({text}) => isAmountOnly(text) && findAmounts(text)[0] > cents,
   );
 }
 
@@ -106,7 +114,7 @@ export function parseAmount(rows: TextRow[], items: Item[]): Amount | null {
         (isLabelled || hasDepositTitle(rows) || itemSums.includes(cents)),
     )
     .sort((a, b) => b.cents - a.cents);
-  if (!total) {
+  if (!total || isSubtotal(total, rows)) {
     return null;
   }
 
@@ -114,7 +122,8 @@ export function parseAmount(rows: TextRow[], items: Item[]): Amount | null {
   if (itemSums.includes(cents)) {
     return {cents, isConfirmed: true};
   }
-  if (isTooSmall(cents, rows, items) || hasExtraLeadingDigit(cents, items)) {
+  const countedCents = sumItemCents(items.filter(item => item.count !== null));
+  if (cents < countedCents || hasExtraLeadingDigit(cents, items)) {
     return null;
   }
   const isConfirmed =

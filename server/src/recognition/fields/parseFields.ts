@@ -1,10 +1,11 @@
 import type {TextRow} from '../text/TextLine';
+import {findAmounts} from './findAmounts';
 import {type Amount, parseAmount} from './parseAmount';
 import {parseIssuedAt} from './parseIssuedAt';
 import {parseItemCount} from './parseItemCount';
 import {parseItems} from './parseItems';
 import {parseStoreName} from './parseStoreName';
-import {hasKeyword} from './vocabulary';
+import {hasDepositTitle, hasKeyword} from './vocabulary';
 
 export interface Fields {
   amount: Amount | null;
@@ -17,10 +18,10 @@ export interface Fields {
 export function parseFields(rows: TextRow[], now: Date): Fields | null {
   const items = parseItems(rows);
   const amount = parseAmount(rows, items);
-  if (
-    !amount &&
-    !rows.some(row => hasKeyword(row.text, 'depositTitle', 'total'))
-  ) {
+  const hasTotalRow = rows.some(
+    ({text}) => hasKeyword(text, 'total') && findAmounts(text).length > 0,
+  );
+  if (!amount && !hasTotalRow && !hasDepositTitle(rows)) {
     return null;
   }
   return {

@@ -1,12 +1,12 @@
 import {getSum} from '../numbers';
 import type {TextRow} from '../text/TextLine';
+import {
+  MAX_CONTAINER_CENTS,
+  MAX_CRATE_CENTS,
+  MIN_CONTAINER_CENTS,
+} from './depositRates';
 import {getItemVariants, type Item, sumItemCents} from './parseItems';
-import {hasKeyword} from './vocabulary';
-
-// The deposits in use in Germany and Austria; a crate may be priced with its bottles.
-const MIN_CONTAINER_CENTS = 8;
-const MAX_CONTAINER_CENTS = 50;
-const MAX_CRATE_CENTS = 700;
+import {hasItemName, hasKeyword} from './vocabulary';
 
 const COUNT_COLUMN_PATTERN = /(^| {2})\d{1,3}$/;
 const SUMMARY_COUNT_PATTERN = /^\D*(\d{1,4})\D*$/;
@@ -40,25 +40,21 @@ function findItemsThatAddUp(
 
 /** Without prices nothing adds up, so a name or a count that stands alone shows a missed line. */
 function hasUnpairedCount(rows: TextRow[], items: Item[]): boolean {
-  const hasItemName = rows.map(row =>
-    hasKeyword(row.text, 'container', 'crate'),
-  );
+  const isItemRow = rows.map(row => hasKeyword(row.text, 'container', 'crate'));
   const hasNamelessCount = rows.some(
     ({text}, index) =>
       COUNT_COLUMN_PATTERN.test(text) &&
-      !hasItemName[index] &&
+      !isItemRow[index] &&
       !hasKeyword(text, 'itemSummary') &&
-      (hasItemName[index - 1] || hasItemName[index + 1]),
+      (isItemRow[index - 1] || isItemRow[index + 1]),
   );
-  return hasNamelessCount || hasItemName.filter(Boolean).length > items.length;
+  return hasNamelessCount || isItemRow.filter(Boolean).length > items.length;
 }
 
 function findSummaryCount(rows: TextRow[]): number | null {
   const match = rows
     .filter(
-      row =>
-        hasKeyword(row.text, 'itemSummary') &&
-        !hasKeyword(row.text, 'container', 'crate'),
+      row => hasKeyword(row.text, 'itemSummary') && !hasItemName(row.text),
     )
     .map(row => SUMMARY_COUNT_PATTERN.exec(row.text))
     .find(Boolean);

@@ -1,7 +1,8 @@
 import {getSum} from '../numbers';
 import type {TextRow} from '../text/TextLine';
+import {MIN_CONTAINER_CENTS, MIN_CRATE_CENTS} from './depositRates';
 import {findAmounts, removeAmounts} from './findAmounts';
-import {hasKeyword} from './vocabulary';
+import {hasItemName, hasKeyword} from './vocabulary';
 
 /** One printed line of returned containers or crates. */
 export interface Item {
@@ -24,7 +25,6 @@ const COUNT_PATTERNS = [
 const UNIT_PRICE_PATTERN = /(?:[x×*] *|[aà@] ?|je ?)(\d[.,] ?\d\d)/i;
 const LEADING_COUNT_PATTERN = /^\d{1,4} *([x×*]|stk)/i;
 const NAME_PATTERN = /[a-z]{4}/i;
-const MIN_CRATE_CENTS = 75;
 
 function findCount(text: string): number | null {
   const textWithoutAmounts = removeAmounts(text);
@@ -40,9 +40,11 @@ function findCount(text: string): number | null {
 function parseItem(rowText: string, name: string): Item {
   const text = rowText.replace(VOLUME_PATTERN, ' ');
   const amounts = findAmounts(text);
-  const hasOnlyUnitPrice =
-    amounts.length === 1 && UNIT_PRICE_PATTERN.test(text);
   const count = findCount(text);
+  const hasOnlyUnitPrice =
+    amounts.length === 1 &&
+    (UNIT_PRICE_PATTERN.test(text) ||
+      amounts[0] < (count ?? 0) * MIN_CONTAINER_CENTS);
   const unitCents = amounts.at(hasOnlyUnitPrice ? -1 : -2) ?? null;
   const totalCents = hasOnlyUnitPrice ? null : amounts.at(-1) ?? null;
   const hasCratePrice =
@@ -57,16 +59,15 @@ export function parseItems(rows: TextRow[]): Item[] {
   return rows.flatMap(({text}, index) => {
     const isMultiplication =
       LEADING_COUNT_PATTERN.test(text) && findAmounts(text).length > 0;
-    const hasItemName = hasKeyword(text, 'container', 'crate');
     if (
-      !(isMultiplication || hasItemName) ||
-      hasKeyword(text, 'total', 'tax', 'street')
+      !(isMultiplication || hasItemName(text)) ||
+      hasKeyword(text, 'total', 'tax')
     ) {
       return [];
     }
     // Some machines print the name on one row and "12 x 0,25" on the next.
     const name =
-      hasItemName || NAME_PATTERN.test(text)
+      hasItemName(text) || NAME_PATTERN.test(text)
         ? text
         : rows[index - 1]?.text ?? '';
     const item = parseItem(text, name);

@@ -58,7 +58,7 @@ function findChain(text: string): string | undefined {
 function isAfterName({text}: TextLine): boolean {
   return (
     POSTCODE_PATTERN.test(text) ||
-    hasKeyword(text, 'street', 'tableHeader') ||
+    hasKeyword(text, 'street', 'tableHeader', 'fieldLabel') ||
     findAmounts(text).length > 0
   );
 }

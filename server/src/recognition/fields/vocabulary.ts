@@ -18,6 +18,7 @@ const KEYWORD_PATTERNS = {
   street:
     /(stra(ss|b|s)e|str|gasse|platz|allee|ring|damm|(?<!e[il]n|mehr)weg)\d{1,3}[a-z]?$/,
   tableHeader: /artikel|bezeichnung|menge/,
+  fieldLabel: /^(datum|uhrzeit|telefon|automat|filiale$)/,
   greeting:
     /willkommen|dank|wiedersehen|gru(ss|b)gott|^(kassen)?bon|quittung|beleg/,
 };
@@ -34,4 +35,8 @@ export function hasKeyword(
 
 export function hasDepositTitle(rows: TextRow[]): boolean {
   return rows.some(row => hasKeyword(row.text, 'depositTitle'));
+}
+
+export function hasItemName(text: string): boolean {
+  return hasKeyword(text, 'container', 'crate') && !hasKeyword(text, 'street');
 }

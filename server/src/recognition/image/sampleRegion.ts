@@ -6,11 +6,16 @@ type Size = Pick<GrayImage, 'width' | 'height'>;
 /** A bilinear sample covers about this many source pixels along each axis. */
 const PIXELS_PER_SAMPLE = 2;
 
+function getSampleCount(sourcePixelCount: number): number {
+  return Math.max(1, Math.round(sourcePixelCount / PIXELS_PER_SAMPLE));
+}
+
 /** Interpolates bilinearly; a position outside `image` takes the nearest edge. */
 function interpolatePixel(image: GrayImage, x: number, y: number): number {
   const {data, width, height} = image;
-  const clampedX = Math.min(Math.max(x - 0.5, 0), width - 1);
-  const clampedY = Math.min(Math.max(y - 0.5, 0), height - 1);
+  // This is the hottest loop outside inference, and comparisons beat Math.min and Math.max.
+  const clampedX = x < 0.5 ? 0 : x > width - 0.5 ? width - 1 : x - 0.5;
+  const clampedY = y < 0.5 ? 0 : y > height - 0.5 ? height - 1 : y - 0.5;
   const column = Math.floor(clampedX);
   const row = Math.floor(clampedY);
   const fractionX = clampedX - column;
@@ -40,8 +45,8 @@ export function sampleRegion(
 ): GrayImage {
   const width = Math.max(1, Math.round(size.width));
   const height = Math.max(1, Math.round(size.height));
-  const countX = Math.ceil(region.width / width / PIXELS_PER_SAMPLE);
-  const countY = Math.ceil(region.height / height / PIXELS_PER_SAMPLE);
+  const countX = getSampleCount(region.width / width);
+  const countY = getSampleCount(region.height / height);
   const gridSize = {width: width * countX, height: height * countY};
   const stepX = (Math.cos(region.angle) * region.width) / gridSize.width;
   const stepY = (Math.sin(region.angle) * region.width) / gridSize.width;

@@ -61,13 +61,11 @@ function groupAtSlope(
 /** Groups `lines` into rows from top to bottom. */
 export function groupRows(lines: TextLine[]): TextRow[] {
   const pairs = lines.flatMap((first, index) =>
-    lines
-      .slice(index + 1)
-      .map(second => ({
-        first,
-        second,
-        offset: getOffset(first.box, second.box),
-      })),
+    lines.slice(index + 1).map(second => ({
+      first,
+      second,
+      offset: getOffset(first.box, second.box),
+    })),
   );
   const [{groups}] = SLOPES.map(slope =>
     groupAtSlope(lines, pairs, slope),
