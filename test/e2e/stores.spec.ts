@@ -4,8 +4,6 @@ import {SAMPLE_SHOPS} from '../../dev/town/landmarks';
 import {buildStore} from '../support/builders';
 import {getButton, openWithWallet, test} from './support/preview';
 
-const DISTANCE_PATTERN = /^[\d.]+\sk?m$/;
-
 function openStoresTab(page) {
   return page.getByLabel('Stores', {exact: true}).click();
 }
@@ -43,7 +41,8 @@ test('goes from a place search to a route through the real server', async ({
   for (const testId of ['route-line', 'position-dot', 'store-pin']) {
     await expect(map.getByTestId(testId)).toBeInViewport({ratio: 0.99});
   }
-  await expect(page.getByText(DISTANCE_PATTERN).last()).toBeVisible();
+  // The shop is 910 m away in a straight line.
+  await expect(page.getByText(/^(9\d0\sm|1(\.[1-4])?\skm)$/)).toBeVisible();
   expect(await getRouteMinutes(page)).toBeGreaterThan(10);
 });
 

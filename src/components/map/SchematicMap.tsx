@@ -25,7 +25,6 @@ export function SchematicMap(content: MapContent): ReactNode {
 
   return (
     <View
-      testID="schematic-map"
       onLayout={handleLayout}
       style={[styles.map, {backgroundColor: ground}]}>
       {isMeasured && (

@@ -1,13 +1,13 @@
 import {routeSchema} from '@bonparat/contract';
 
-import type {RouteService} from '../RouteService';
+import type {RouteRequest, RouteService} from '../RouteService';
 import {requestBackend} from './requestBackend';
 
 const ROUTE_TIMEOUT_MS = 15_000;
 
 export function createRouteClient(baseUrl: string | null): RouteService {
   return {
-    getRoute: ({origin, destination, mode}, signal) =>
+    getRoute: ({origin, destination, mode}: RouteRequest, signal) =>
       requestBackend(
         baseUrl,
         {

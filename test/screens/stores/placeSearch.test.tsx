@@ -131,6 +131,16 @@ describe('results', () => {
     });
   });
 
+  it('asks for a name when the selected place is a street', async () => {
+    await renderForm();
+
+    await selectPlace(
+      buildPlace({name: 'Lindenweg', address: 'Lindenweg, Köln'}),
+    );
+
+    expect(screen.getByText('Enter the name of the store')).toBeOnTheScreen();
+  });
+
   it('keeps a color that the shopper chose', async () => {
     await renderForm();
     await pressControl('radio', 'Teal');

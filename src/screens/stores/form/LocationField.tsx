@@ -11,6 +11,7 @@ import {
   getPlaceLocation,
   getShopName,
   NO_LOCATION,
+  type StoreLocation,
 } from '../../../domain/storeLocation';
 import {AS_USER_INPUT} from '../../receiptForm/useReceiptForm';
 import {CurrentLocationButton} from './CurrentLocationButton';
@@ -25,13 +26,19 @@ interface LocationFieldProps {
 export function LocationField({
   onSearchFocusChange,
 }: LocationFieldProps): ReactNode {
-  const {getFieldState, getValues, setValue} =
+  const {getFieldState, getValues, setValue, trigger} =
     useFormContext<StoreFormValues>();
   const {value: location, error, onChange} = useStoreField('location');
   const coordinates = getCoordinates(location);
 
   function handleChangeAddress(text: string): void {
     onChange({...location, address: text || null});
+  }
+
+  function pinLocation(pinnedLocation: StoreLocation): void {
+    onChange(pinnedLocation);
+    // This is the last field, so a skipped name must now say why Save is disabled.
+    trigger('name');
   }
 
   function fillEmptyName(shopName: string): void {
@@ -47,7 +54,7 @@ export function LocationField({
     if (shopName !== null && getValues('name').trim() === '') {
       fillEmptyName(shopName);
     }
-    onChange(getPlaceLocation(place));
+    pinLocation(getPlaceLocation(place));
   }
 
   if (coordinates !== null) {
@@ -72,7 +79,7 @@ export function LocationField({
       />
       <CurrentLocationButton
         onPosition={position =>
-          onChange({...location, ...position, placeRef: null})
+          pinLocation({...location, ...position, placeRef: null})
         }
       />
     </>
