@@ -1,11 +1,15 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useFormatters} from '../i18n/useFormatters';
 import {CARD_PADDING} from '../theme/metrics';
 import type {Store} from '../types/store';
 import {AppText} from './AppText';
 import {StoreAvatar} from './StoreAvatar';
+
+const AVATAR_COLUMN_WIDTH = 48;
+const MIN_TEXT_WIDTH = 100;
+const AVERAGE_LETTER_WIDTH = 10;
 
 interface StoreHeaderProps {
   store: Store | null;
@@ -21,12 +25,21 @@ export function StoreHeader({
   children,
 }: StoreHeaderProps): ReactNode {
   const {formatStoreName} = useFormatters();
+  const {fontScale} = useWindowDimensions();
+  const name = formatStoreName(store);
+  // Squeezed beside `children`, a long name would break inside a word.
+  const textWidth = Math.max(
+    MIN_TEXT_WIDTH,
+    name.length * AVERAGE_LETTER_WIDTH,
+  );
+  const flexBasis = AVATAR_COLUMN_WIDTH + textWidth * fontScale;
+
   return (
     <View style={styles.row}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, {flexBasis}]}>
         <StoreAvatar store={store} />
         <View style={styles.texts}>
-          <AppText variant="title">{formatStoreName(store)}</AppText>
+          <AppText variant="title">{name}</AppText>
           {subtitle !== null && (
             <AppText variant="detail" color="secondaryText">
               {subtitle}
@@ -51,7 +64,7 @@ const styles = StyleSheet.create({
   },
   identity: {
     flexGrow: 1,
-    flexBasis: 148,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -9,12 +9,6 @@ import {normalizeWhitespace, truncateText} from './text';
 
 const COLOR_PATTERN = /^#?\s*([0-9a-f]{6})$/i;
 
-export type StoreFormError =
-  | 'nameMissing'
-  | 'nameTooLong'
-  | 'colorInvalid'
-  | 'addressTooLong';
-
 export interface StoreFormValues {
   name: string;
   color: string;
@@ -30,7 +24,7 @@ export function parseColorHex(text: string): string | null {
   return digits === undefined ? null : `#${digits.toUpperCase()}`;
 }
 
-/** Validates the form and converts it to store fields. Each issue's message is a `StoreFormError`. */
+/** Validates the form and converts it to store fields. Each issue's message is a validation key. */
 export const storeFormSchema: z.ZodType<StoreContent, StoreFormValues> = z
   .object({
     name: z

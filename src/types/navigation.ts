@@ -52,6 +52,7 @@ export type RootStackParamList = {
     storeId?: string;
     initialName?: string;
     isForReceiptForm?: boolean;
+    isAddingLocation?: boolean;
   };
   StoreMap: {storeId: string};
   Reminders: undefined;

@@ -27,12 +27,6 @@ const en = {
     purple: 'Purple',
     blueGrey: 'Blue gray',
   },
-  errors: {
-    nameMissing: 'Enter the name of the store',
-    nameTooLong: 'A name can have at most 40 characters',
-    colorInvalid: 'Enter six characters from 0–9 and A–F, such as #D32F2F',
-    addressTooLong: 'An address can have at most 200 characters',
-  },
   location: {
     label: 'Location (optional)',
     none: 'No location',
@@ -112,12 +106,6 @@ const de: typeof en = {
     indigo: 'Indigo',
     purple: 'Lila',
     blueGrey: 'Blaugrau',
-  },
-  errors: {
-    nameMissing: 'Gib den Namen des Markts ein',
-    nameTooLong: 'Ein Name darf höchstens 40 Zeichen haben',
-    colorInvalid: 'Gib sechs Zeichen aus 0–9 und A–F ein, zum Beispiel #D32F2F',
-    addressTooLong: 'Eine Adresse darf höchstens 200 Zeichen haben',
   },
   location: {
     label: 'Standort (optional)',

@@ -16,6 +16,10 @@ const en = {
   codeCheckDigit: 'The check digit doesn’t match. Please look for a typo',
   codeOddLength: 'An ITF code has an even number of digits',
   codeUnsupportedCharacter: 'Code 128 can’t hold one of these characters',
+  nameMissing: 'Enter the name of the store',
+  nameTooLong: 'A name can have at most 40 characters',
+  colorInvalid: 'Enter six characters from 0–9 and A–F, such as #D32F2F',
+  addressTooLong: 'An address can have at most 200 characters',
 };
 
 const de: typeof en = {
@@ -38,6 +42,10 @@ const de: typeof en = {
   codeOddLength: 'Ein ITF-Code hat eine gerade Anzahl von Ziffern',
   codeUnsupportedCharacter:
     'Code 128 kann eines dieser Zeichen nicht darstellen',
+  nameMissing: 'Gib den Namen des Markts ein',
+  nameTooLong: 'Ein Name darf höchstens 40 Zeichen haben',
+  colorInvalid: 'Gib sechs Zeichen aus 0–9 und A–F ein, zum Beispiel #D32F2F',
+  addressTooLong: 'Eine Adresse darf höchstens 200 Zeichen haben',
 };
 
 export type ValidationKey = keyof typeof en;

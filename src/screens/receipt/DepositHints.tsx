@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import {Notice} from '../../components/Notice';
+import {PageHints} from '../../components/PageHints';
 import {useNow} from '../../context/useAppState';
 import {formatDate} from '../../domain/dates';
 import {mayNeedManualEntry} from '../../domain/receiptAge';
@@ -18,7 +18,7 @@ export function DepositHints({issuedAt}: DepositHintsProps): ReactNode {
   const now = useNow();
   const country = useAppSelector(state => state.appSettings.country);
   return (
-    <View style={styles.hints}>
+    <PageHints>
       <Notice message={t('receipt.hints.keepPaper')} />
       {mayNeedManualEntry(issuedAt, now) && (
         <Notice icon="keyboard" message={t('receipt.hints.manualEntry')} />
@@ -31,10 +31,6 @@ export function DepositHints({issuedAt}: DepositHintsProps): ReactNode {
           })}
         />
       )}
-    </View>
+    </PageHints>
   );
 }
-
-const styles = StyleSheet.create({
-  hints: {gap: 10, paddingHorizontal: 20, paddingTop: 14},
-});

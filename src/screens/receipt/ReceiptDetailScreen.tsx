@@ -1,9 +1,10 @@
-import {useEffect, useLayoutEffect, type ReactNode} from 'react';
+import {useLayoutEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from '../../components/IconButton';
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {useCloseAfterDeletion} from '../../components/useCloseAfterDeletion';
 import {useAppSelector} from '../../state/hooks';
 import {selectReceiptById, selectStoreById} from '../../state/selectors';
 import type {RootScreenProps} from '../../types/navigation';
@@ -27,11 +28,7 @@ export function ReceiptDetailScreen({
     selectStoreById(state, receipt?.storeId),
   );
 
-  useEffect(() => {
-    if (receipt === null) {
-      navigation.goBack();
-    }
-  }, [navigation, receipt]);
+  useCloseAfterDeletion(receipt === null);
 
   useLayoutEffect(() => {
     navigation.setOptions({

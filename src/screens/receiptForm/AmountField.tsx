@@ -11,7 +11,7 @@ import {findCodeError, parseEmbeddedAmountCents} from '../../domain/codes';
 import {formatAmountInput} from '../../domain/money';
 import {useFormatters} from '../../i18n/useFormatters';
 import {FONTS, LIMITED_FONT_SCALE} from '../../theme/typography';
-import {useFormField, useFormValue} from './useFormField';
+import {useReceiptField, useReceiptValue} from './useReceiptField';
 
 interface AmountFieldProps {
   autoFocus: boolean;
@@ -20,8 +20,8 @@ interface AmountFieldProps {
 export function AmountField({autoFocus}: AmountFieldProps): ReactNode {
   const {t} = useTranslation();
   const {formatAmount, language} = useFormatters();
-  const {value, error, onChange} = useFormField('amount');
-  const receiptCode = useFormValue('receiptCode');
+  const {value, error, onChange} = useReceiptField('amount');
+  const receiptCode = useReceiptValue('receiptCode');
   const embeddedCents =
     receiptCode && findCodeError(receiptCode) === null
       ? parseEmbeddedAmountCents(receiptCode)

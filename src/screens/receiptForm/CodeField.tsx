@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Field} from '../../components/Field';
 import {CodeEditor} from './CodeEditor';
 import {CodeSummary} from './CodeSummary';
-import {useFormField} from './useFormField';
+import {useReceiptField} from './useReceiptField';
 
 export function CodeField(): ReactNode {
   const {t} = useTranslation();
-  const {value: receiptCode, error, onChange} = useFormField('receiptCode');
+  const {value: receiptCode, error, onChange} = useReceiptField('receiptCode');
   const [isEditing, setIsEditing] = useState(receiptCode === null);
 
   if (receiptCode === null || isEditing) {

@@ -7,12 +7,12 @@ import {PickerButton} from '../../components/PickerButton';
 import {DateTimeSheet} from '../../components/pickers/DateTimeSheet';
 import {formatDateTime} from '../../domain/dates';
 import {findIssueDateError} from '../../domain/receiptDates';
-import {useFormField, useFormValue} from './useFormField';
+import {useReceiptField, useReceiptValue} from './useReceiptField';
 
 export function IssueDateField(): ReactNode {
   const {t} = useTranslation();
-  const {value: issuedAt, error, onChange} = useFormField('issuedAt');
-  const redeemedAt = useFormValue('redeemedAt');
+  const {value: issuedAt, error, onChange} = useReceiptField('issuedAt');
+  const redeemedAt = useReceiptValue('redeemedAt');
   const [isPicking, setIsPicking] = useState(false);
   const label = t('receiptForm.issuedAt');
 

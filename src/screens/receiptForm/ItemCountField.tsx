@@ -13,13 +13,13 @@ import {
 } from '../../domain/itemCount';
 import {parseAmountCents} from '../../domain/money';
 import {useFormatters} from '../../i18n/useFormatters';
-import {useFormField, useFormValue} from './useFormField';
+import {useReceiptField, useReceiptValue} from './useReceiptField';
 
 export function ItemCountField(): ReactNode {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
-  const {value, error, onChange} = useFormField('itemCount');
-  const amount = parseAmountCents(useFormValue('amount'));
+  const {value, error, onChange} = useReceiptField('itemCount');
+  const amount = parseAmountCents(useReceiptValue('amount'));
   const suggestedCount =
     amount.isValid && value === '' ? suggestItemCount(amount.value) : null;
 

@@ -4,11 +4,11 @@ import {StyleSheet} from 'react-native';
 
 import {AppInput} from '../../components/AppInput';
 import {Field} from '../../components/Field';
-import {useFormField} from './useFormField';
+import {useReceiptField} from './useReceiptField';
 
 export function NoteField(): ReactNode {
   const {t} = useTranslation();
-  const {value, error, onChange} = useFormField('note');
+  const {value, error, onChange} = useReceiptField('note');
   return (
     <Field label={t('receipt.note')} error={error} style={styles.field}>
       <AppInput

@@ -11,7 +11,7 @@ import {Touchable} from '../../components/Touchable';
 import {useColors} from '../../context/ThemeContext';
 import {INPUT_RADIUS} from '../../theme/metrics';
 import type {RootNavigation} from '../../types/navigation';
-import {useFormField} from './useFormField';
+import {useReceiptField} from './useReceiptField';
 
 const TILE_SIZE = 72;
 
@@ -24,7 +24,7 @@ export function PhotoTile({onRecognize}: PhotoTileProps): ReactNode {
   const colors = useColors();
   const navigation = useNavigation<RootNavigation>();
   const showDialog = useShowDialog();
-  const {value: photoRef, onChange} = useFormField('photoRef');
+  const {value: photoRef, onChange} = useReceiptField('photoRef');
 
   const handleCapture = (): void =>
     navigation.navigate('PhotoCapture', {target: 'openForm'});

@@ -6,14 +6,14 @@ import {Field} from '../../components/Field';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import type {ReceiptFormValues} from '../../domain/receiptForm';
 import type {ReceiptStatus} from '../../types/receipt';
-import {useFormField} from './useFormField';
+import {useReceiptField} from './useReceiptField';
 
 const STATUSES: ReceiptStatus[] = ['open', 'redeemed'];
 
 export function StatusField(): ReactNode {
   const {t} = useTranslation();
   const {formState, trigger} = useFormContext<ReceiptFormValues>();
-  const {value: redeemedAt, onChange} = useFormField('redeemedAt');
+  const {value: redeemedAt, onChange} = useReceiptField('redeemedAt');
 
   function handleChange(status: ReceiptStatus): void {
     const storedRedeemedAt = formState.defaultValues?.redeemedAt;

@@ -11,7 +11,7 @@ import {useAppSelector} from '../../state/hooks';
 import {selectStoresByRecentUse} from '../../state/selectors';
 import type {RootNavigation} from '../../types/navigation';
 import {joinParts} from '../../utils/joinParts';
-import {useFormField} from './useFormField';
+import {useReceiptField} from './useReceiptField';
 
 const COLLAPSED_STORE_COUNT = 6;
 
@@ -24,7 +24,7 @@ export function StoreField({recognizedName}: StoreFieldProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const stores = useAppSelector(selectStoresByRecentUse);
-  const {value: storeId, onChange} = useFormField('storeId');
+  const {value: storeId, onChange} = useReceiptField('storeId');
   const [isExpanded, setIsExpanded] = useState(false);
 
   const matchingStores = findStoresByName(stores, recognizedName ?? '');

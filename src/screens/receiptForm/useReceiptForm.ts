@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useState} from 'react';
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form';
 
+import {AS_USER_INPUT} from '../../components/useFormField';
 import {
   createEditFormValues,
   createNewFormValues,
@@ -20,9 +21,6 @@ export type ReceiptForm = UseFormReturn<
   unknown,
   ReceiptFormResult
 >;
-
-/** Makes `setValue` behave as if the shopper had entered the value. */
-export const AS_USER_INPUT = {shouldDirty: true, shouldValidate: true};
 
 /** Holds the draft, takes in what other screens return, and releases a photo that the draft drops. */
 export function useReceiptForm(

@@ -1,6 +1,7 @@
 import type {RecognitionResult} from '@bonparat/contract';
 import {useEffect, useEffectEvent, useState} from 'react';
 
+import {AS_USER_INPUT} from '../../components/useFormField';
 import {useServices} from '../../context/ServicesContext';
 import {
   findStoresByName,
@@ -13,7 +14,7 @@ import {selectStores} from '../../state/selectors';
 import type {ReceiptFormOrigin} from '../../types/navigation';
 import {requestRecognition} from './requestRecognition';
 import type {CheckDuplicate} from './useDuplicateCheck';
-import {AS_USER_INPUT, type ReceiptForm} from './useReceiptForm';
+import type {ReceiptForm} from './useReceiptForm';
 
 export type RecognitionOutcome =
   | 'recognized'

@@ -34,7 +34,10 @@ export function RedeemFacts({
     return (
       <View accessible aria-live="polite" style={styles.compactFacts}>
         <View style={styles.compactTexts}>
-          <AppText variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          <AppText
+            variant="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {branch}
           </AppText>
           <AppText

@@ -28,7 +28,10 @@ export function NavigateChip({
     if (canNavigate) {
       navigation.navigate('StoreMap', {storeId: store.id});
     } else {
-      navigation.navigate('StoreForm', {storeId: store.id});
+      navigation.navigate('StoreForm', {
+        storeId: store.id,
+        isAddingLocation: true,
+      });
     }
   }
 

@@ -9,6 +9,7 @@ import {useDiscardGuard} from '../../components/dialogs/useDiscardGuard';
 import {useWalletFullDialog} from '../../components/dialogs/useWalletFullDialog';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {SectionCard} from '../../components/SectionCard';
+import {useCloseAfterDeletion} from '../../components/useCloseAfterDeletion';
 import type {StoreContent} from '../../domain/storeForm';
 import {useAppDispatch, useAppSelector} from '../../state/hooks';
 import {selectStoreById} from '../../state/selectors';
@@ -20,20 +21,25 @@ import {DeleteStoreButton} from './form/DeleteStoreButton';
 import {LocationField} from './form/LocationField';
 import {NameField} from './form/NameField';
 import {useStoreForm} from './form/useStoreForm';
-import {useCloseAfterDeletion} from './useCloseAfterDeletion';
 
 export function StoreFormScreen({
   navigation,
   route,
 }: RootScreenProps<'StoreForm'>): ReactNode {
-  const {storeId, initialName = '', isForReceiptForm} = route.params;
+  const {
+    storeId,
+    initialName = '',
+    isForReceiptForm,
+    isAddingLocation = false,
+  } = route.params;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showWalletFullDialog = useWalletFullDialog();
   // The id is fixed when the form opens, so a double tap on Save cannot add two stores.
   const [recordId] = useState(() => storeId ?? uuid.v4());
   const [locationOffset, setLocationOffset] = useState(0);
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const [isLocationAnchored, setIsLocationAnchored] =
+    useState(isAddingLocation);
   const editedStore = useAppSelector(state => selectStoreById(state, storeId));
   const isDeleted = storeId !== undefined && editedStore === null;
   const form = useStoreForm(editedStore, initialName);
@@ -75,7 +81,7 @@ export function StoreFormScreen({
     <FormProvider {...form}>
       <ScrollScreen
         // With the search field at the top, its results fit above the keyboard.
-        anchorOffset={isSearchFocused ? locationOffset : undefined}
+        anchorOffset={isLocationAnchored ? locationOffset : undefined}
         footer={
           <AppButton
             title={t('common.save')}
@@ -89,7 +95,7 @@ export function StoreFormScreen({
         </SectionCard>
         <View onLayout={event => setLocationOffset(event.nativeEvent.layout.y)}>
           <SectionCard>
-            <LocationField onSearchFocusChange={setIsSearchFocused} />
+            <LocationField onSearchFocusChange={setIsLocationAnchored} />
           </SectionCard>
         </View>
       </ScrollScreen>

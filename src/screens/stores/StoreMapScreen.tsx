@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {AppButton} from '../../components/AppButton';
 import {EmptyState} from '../../components/EmptyState';
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {useCloseAfterDeletion} from '../../components/useCloseAfterDeletion';
 import {canNavigateTo} from '../../domain/storeLocation';
 import {useAppSelector} from '../../state/hooks';
 import {selectStoreById} from '../../state/selectors';
 import type {RootScreenProps} from '../../types/navigation';
 import {StoreDirections} from './map/StoreDirections';
-import {useCloseAfterDeletion} from './useCloseAfterDeletion';
 
 export function StoreMapScreen({
   navigation,
@@ -21,7 +21,7 @@ export function StoreMapScreen({
   useCloseAfterDeletion(store === null);
 
   function handleEditStore(): void {
-    navigation.navigate('StoreForm', {storeId});
+    navigation.navigate('StoreForm', {storeId, isAddingLocation: true});
   }
 
   if (store === null) {

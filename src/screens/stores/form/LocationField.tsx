@@ -2,6 +2,7 @@ import type {Place} from '@bonparat/contract';
 import type {ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
 
+import {AS_USER_INPUT} from '../../../components/useFormField';
 import {
   createNewStoreValues,
   type StoreFormValues,
@@ -13,7 +14,6 @@ import {
   NO_LOCATION,
   type StoreLocation,
 } from '../../../domain/storeLocation';
-import {AS_USER_INPUT} from '../../receiptForm/useReceiptForm';
 import {CurrentLocationButton} from './CurrentLocationButton';
 import {PinnedLocation} from './PinnedLocation';
 import {PlaceSearch} from './PlaceSearch';

@@ -4,6 +4,7 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {AS_USER_INPUT} from '../../../components/useFormField';
 import {AppInput} from '../../../components/AppInput';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
@@ -13,7 +14,6 @@ import {suggestChains} from '../../../domain/chainSuggestions';
 import type {StoreFormValues} from '../../../domain/storeForm';
 import {useAppSelector} from '../../../state/hooks';
 import {TOUCH_TARGET} from '../../../theme/metrics';
-import {AS_USER_INPUT} from '../../receiptForm/useReceiptForm';
 import {useDraftColorHex} from './useDraftColorHex';
 import {useStoreField} from './useStoreField';
 

@@ -1,7 +1,7 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 
-/** Closes the screen of a deleted store. It waits for focus, because `goBack` closes the topmost screen. */
+/** Closes the screen of a deleted record. It waits for focus, because `goBack` closes the topmost screen. */
 export function useCloseAfterDeletion(isDeleted: boolean): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
