@@ -13,6 +13,7 @@ const buildBanner = (text: string) => ({text, height: 100});
 
 const TOTALS: [string, RowInput[], number][] = [
   ['a labelled total', ['Gesamt  EUR 6,75'], 675],
+  ['a total that includes tax', ['Summe inkl. 19% MwSt  3,25'], 325],
   ['a total below its label', ['Total:', '14.00 EUR'], 1400],
   ['a total that is split at the comma', ['Summe  7 ,45'], 745],
   ['a total that is printed as a credit', ['Summe  -3,25'], 325],

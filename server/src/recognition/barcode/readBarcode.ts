@@ -26,7 +26,7 @@ interface Attempt {
 
 const LINEAR_FORMATS: ZXingFormat[] = ['Code128', 'EAN13', 'EAN8', 'ITF'];
 const MATRIX_FORMATS: ZXingFormat[] = ['QRCode', 'Aztec'];
-/** Ordered by results per millisecond. */
+/** Cheap attempts and common formats come first. */
 const ATTEMPTS: Attempt[] = [
   {
     formats: LINEAR_FORMATS,

@@ -40,7 +40,7 @@ function findItemsThatAddUp(
 
 /** Without prices nothing adds up, so a name or a count that stands alone shows a missed line. */
 function hasUnpairedCount(rows: TextRow[], items: Item[]): boolean {
-  const isItemRow = rows.map(row => hasKeyword(row.text, 'container', 'crate'));
+  const isItemRow = rows.map(row => hasItemName(row.text));
   const hasNamelessCount = rows.some(
     ({text}, index) =>
       COUNT_COLUMN_PATTERN.test(text) &&

@@ -8,7 +8,7 @@ const KEYWORD_PATTERNS = {
   total:
     /su[mnr]{2,4}e|tota[l1i]|gesa(m|rn)t|zuzahlen|betrag|pfandwert|bonwert|^wert(?!bon)|guthaben|auszahlung|erstattung|^gutschrift/,
   subtotal: /zwischen|subtotal|teilsumme/,
-  tax: /mwst|steuer|brutto|nettobetrag|nettosumme|summenetto/,
+  tax: /(?<!inkl\d*)mwst|steuer|(?<!summe|gesamt)brutto|nettobetrag|nettosumme|summenetto/,
   payment: /gegeben|ruckgeld|zuruck|rabatt|gespart|punkte/,
   container:
     /e[il]nweg|mehrweg|f[il1]asc|dose|^\d*(x|stk)?(pet|[em]w)|glas|becher/,

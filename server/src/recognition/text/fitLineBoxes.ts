@@ -68,7 +68,7 @@ function isSameLine(first: Box, second: Box): boolean {
   );
 }
 
-/** Joins overlapping collinear boxes, because a large total splits at its comma. */
+/** Joins adjacent collinear boxes, because a large total splits at its comma. */
 function mergeBoxes(boxes: Box[]): Box[] {
   let merged: Box[] = [];
   for (const box of boxes) {

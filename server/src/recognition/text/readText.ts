@@ -11,15 +11,16 @@ import type {TextLine, TextRow} from './TextLine';
 
 type LineReader = (boxes: Box[], widthScale: number) => Promise<TextLine[]>;
 
-// These two limits bound the time spent on a page of dense text.
+// These limits exceed any receipt and bound the time spent on a page of dense text.
+const MAX_ASPECT_RATIO = 36;
 const MAX_LINE_COUNT = 160;
-const MAX_RETRY_COUNT = 12;
 
 const PROBE_LINE_COUNT = 4;
 const PROBE_ASPECT_RATIO = 6;
 const PROBE_WIDTH_SCALE = 0.9;
 const MIN_WIDTH_SCALE = 0.55;
 const MAX_WIDTH_SCALE = 1.5;
+const MAX_RETRY_COUNT = 12;
 const RETRY_WIDTH_FACTOR = 1.4;
 const RETRY_PADDING_RATIO = 0.06;
 /** The recognizer emits one class per 8 pixels and needs a blank between equal digits. */
@@ -113,9 +114,9 @@ export async function readText(
   const getProbeDistance = (box: Box): number =>
     Math.abs(getAspectRatio(box) - PROBE_ASPECT_RATIO);
   const detectedBoxes = await detectLines(models.detector, image, pass);
-  const boxes = removeShowThrough(image, detectedBoxes).sort(
-    (a, b) => getProbeDistance(a) - getProbeDistance(b),
-  );
+  const boxes = removeShowThrough(image, detectedBoxes)
+    .filter(box => getAspectRatio(box) <= MAX_ASPECT_RATIO)
+    .sort((a, b) => getProbeDistance(a) - getProbeDistance(b));
 
   // The first lines reveal the orientation of the page and the width of its font.
   const probe = await readProbe(readLines, boxes.slice(0, PROBE_LINE_COUNT));
