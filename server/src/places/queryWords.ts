@@ -12,6 +12,7 @@ const STOP_WORDS = new Set(
     in im am an auf bei beim zum zur der die das dem den des und nähe ecke
     at near on the and
     supermarkt supermarket markt discounter drogerie filiale laden store shop
+    center city express plus marken discount
     gmbh co kg ohg ag nr hausnummer top stiege tür plz
     deutschland germany de österreich austria
   `),

@@ -21,7 +21,8 @@ const MATCH_TYPE_COSTS = {
   house: 0.05,
   street: 0.5,
   shopOnStreet: 0.75,
-  localityOnly: 1,
+  shopInLocality: 0.8,
+  streetInLocality: 1.3,
 };
 
 const UNMATCHED_WORD_COSTS = {stopWord: 0.35, number: 0.8, keyword: 1.5};
@@ -95,7 +96,9 @@ function getMatchTypeCost(match: PlaceMatch, hasHouseNumber: boolean): number {
       ({nameCost, streetCost}) => Math.min(nameCost, streetCost) === Infinity,
     )
   ) {
-    return MATCH_TYPE_COSTS.localityOnly;
+    return MATCH_TYPE_COSTS[
+      place.kind === 'shop' ? 'shopInLocality' : 'streetInLocality'
+    ];
   }
   if (place.kind === 'street') {
     return (

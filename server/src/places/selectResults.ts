@@ -21,6 +21,16 @@ function formatPlace(place: IndexedPlace): Place {
   };
 }
 
+/** A building and its entrance often repeat one address under two ids. */
+function isDuplicate(place: IndexedPlace, other: IndexedPlace): boolean {
+  const areAddresses =
+    place.kind === 'street' && other.kind === 'street' && place.postcode !== '';
+  return (
+    place.placeRef === other.placeRef ||
+    (areAddresses && formatPlace(place).address === formatPlace(other).address)
+  );
+}
+
 function getTextLength({place}: RankedPlace): number {
   return place.name.length + place.street.length;
 }
@@ -31,14 +41,17 @@ export function selectResults(rankedPlaces: RankedPlace[]): Place[] {
     (left, right) =>
       left.cost - right.cost || getTextLength(left) - getTextLength(right),
   );
-  const placesByRef = new Map<string, IndexedPlace>();
+  const results: IndexedPlace[] = [];
   for (const {place, cost} of sortedPlaces) {
     if (
-      cost <= sortedPlaces[0].cost + MAX_COST_ABOVE_BEST &&
-      !placesByRef.has(place.placeRef)
+      results.length === MAX_RESULT_COUNT ||
+      cost > sortedPlaces[0].cost + MAX_COST_ABOVE_BEST
     ) {
-      placesByRef.set(place.placeRef, place);
+      break;
+    }
+    if (!results.some(result => isDuplicate(place, result))) {
+      results.push(place);
     }
   }
-  return [...placesByRef.values()].slice(0, MAX_RESULT_COUNT).map(formatPlace);
+  return results.map(formatPlace);
 }

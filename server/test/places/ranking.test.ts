@@ -50,6 +50,29 @@ it('lists a distant branch after a near one', async () => {
   assert.deepEqual(names, ['REWE Huber', 'REWE']);
 });
 
+it('lists shops before streets if the query is only a postcode', async () => {
+  const search = await buildSearch([
+    createHouse(50, 10, 'Hof 1, 12345 Neustadt'),
+    createShop(50, 10, 'REWE'),
+  ]);
+
+  assert.equal(search('12345')[0].name, 'REWE');
+});
+
+it('lists an address once if two objects have it', async () => {
+  const search = await buildSearch([
+    createHouse(50, 10, 'Hof 1, 12345 Neustadt'),
+    createHouse(50.001, 10, 'Hof 1, 12345 Neustadt'),
+    createHouse(50.002, 10, 'Hof 3, 12346 Neustadt'),
+    createHouse(49.999, 10, 'Hof 5, 12344 Neustadt'),
+  ]);
+
+  assert.equal(
+    search('hof 1').filter(place => place.name === 'Hof 1').length,
+    1,
+  );
+});
+
 it('prefers a near misspelled shop to a distant street of that spelling', async () => {
   const search = await buildSearch([
     createShop(53, 10, 'Lidl'),

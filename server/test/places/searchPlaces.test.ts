@@ -31,6 +31,7 @@ const QUERIES_BY_RESULT = {
     'rewe musetrstr',
     'rewe Muster Strßae',
     'rewe supermarkt in der musterstrasse',
+    'REWE Center Musterstraße',
     'Musterstr12',
     'REWE Markt GmbH, Musterstraße 12, D-99990 Pfandhausen, Deutschland',
     '"rewe" (muster*)',
