@@ -9,8 +9,19 @@ import {filterReceiptsByStore, type StoreFilter} from '../domain/historyFilter';
 import type {Wallet} from '../types/wallet';
 import {selectReceipts, selectStores} from './selectors';
 
+export type HistoryRecords = Pick<Wallet, 'receipts' | 'stores'>;
+
+/** The input of the selectors below, which can therefore work on an earlier state. */
+export const selectHistoryRecords = createSelector(
+  [selectReceipts, selectStores],
+  (receipts, stores): HistoryRecords => ({receipts, stores}),
+);
+
 const selectFilteredReceipts = createSelector(
-  [selectReceipts, (_state: Wallet, filter: StoreFilter) => filter],
+  [
+    (records: HistoryRecords) => records.receipts,
+    (_records: HistoryRecords, filter: StoreFilter) => filter,
+  ],
   filterReceiptsByStore,
 );
 
@@ -23,7 +34,8 @@ export const selectHistoryTotals = createSelector(
   [
     selectFilteredReceipts,
     selectRedeemedByYear,
-    (_state: Wallet, _filter: StoreFilter, currentYear: number) => currentYear,
+    (_records: HistoryRecords, _filter: StoreFilter, currentYear: number) =>
+      currentYear,
   ],
   computeHistoryTotals,
 );
@@ -39,9 +51,12 @@ export const selectHistoryYears = createSelector(
 export const selectYearSummary = createSelector(
   [
     selectRedeemedByYear,
-    selectStores,
-    (_state: Wallet, _filter: StoreFilter, requestedYear: number | null) =>
-      requestedYear,
+    (records: HistoryRecords) => records.stores,
+    (
+      _records: HistoryRecords,
+      _filter: StoreFilter,
+      requestedYear: number | null,
+    ) => requestedYear,
   ],
   (redeemedByYear, stores, requestedYear) => {
     const year =

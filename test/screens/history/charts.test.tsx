@@ -4,6 +4,7 @@ import {chartService} from '../../../src/services/native/chartService';
 import {createFakeServices} from '../../fakes/fakeServices';
 import {buildStore} from '../../support/builders';
 import {pressButton, pressControl} from '../../support/interactions';
+import {chooseFromRowMenu} from '../../support/receiptFlows';
 import {renderApp} from '../../support/renderApp';
 import {
   buildRedeemedReceipt,
@@ -46,6 +47,27 @@ it('draws both charts with the phone’s view', async () => {
   await pressControl('radio', 'By store');
 
   expect(getPaths()).toHaveLength(2);
+});
+
+describe('after a redemption in the Wallet', () => {
+  let charts;
+
+  beforeEach(async () => {
+    ({charts} = await renderHistory());
+    await pressButton('Wallet');
+    charts.loadChartView.mockClear();
+    await chooseFromRowMenu('Mark redeemed', '€64.00');
+  });
+
+  it('does not render the hidden chart', () => {
+    expect(charts.loadChartView).not.toHaveBeenCalled();
+  });
+
+  it('shows the new sum when History opens again', async () => {
+    await pressButton('History');
+
+    expect(getSelectedBarValue()).toHaveTextContent('€67.00');
+  });
 });
 
 describe('By month', () => {
