@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import Fastify, {type FastifyInstance} from 'fastify';
+import Fastify, {type FastifyInstance, LogController} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 
 import {getPlaceIndexPath, getTileDirectory} from './geoData';
@@ -19,16 +19,9 @@ export async function buildApp(
   logStream: {write(line: string): void} = process.stdout,
 ): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: {
-      stream: logStream,
-      serializers: {
-        // The default logs the client address and the URL with its search text and coordinates.
-        req: request => ({
-          method: request.method,
-          route: request.routeOptions.url,
-        }),
-      },
-    },
+    logger: {stream: logStream},
+    // Fastify's request log has the client address and the URL with its search text and coordinates.
+    logController: new LogController({disableRequestLogging: true}),
     trustProxy: settings.trustProxy,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
@@ -41,6 +34,20 @@ export async function buildApp(
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'No such endpoint');
   });
+  app.addHook(
+    'onResponse',
+    async ({log, method, routeOptions}, {statusCode, elapsedTime}) => {
+      log.info(
+        {
+          method,
+          route: routeOptions.url,
+          statusCode,
+          durationMs: Math.round(elapsedTime),
+        },
+        'request completed',
+      );
+    },
+  );
   await app.register(rateLimit, {
     max: settings.rateLimitPerMinute,
     timeWindow: '1 minute',

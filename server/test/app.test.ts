@@ -179,7 +179,7 @@ it('logs no search text, coordinate or client address', async () => {
     await app.inject({url, remoteAddress: '192.0.2.1'});
   }
 
-  const log = logLines.join('').replace(/"responseTime":[\d.]+/g, '');
+  const log = logLines.join('');
   assert.match(log, /"route":"\/places"/);
   assert.doesNotMatch(log, /edeka|50\.99|10\.29|51\.00|10\.30|192\.0\.2\.1/i);
 });

@@ -10,7 +10,7 @@ const MAX_TILE_CACHE_BYTES = 256 * 1024 * 1024;
 export function createValhallaConfig(tileDirectory: string): ValhallaConfig {
   return {
     ...defaults,
-    // Valhalla writes its own log, past the serializers that keep requests private.
+    // Valhalla's own log is not JSON, and nothing keeps request details out of it.
     logging: {type: ''},
     mjolnir: {
       ...defaults.mjolnir,
