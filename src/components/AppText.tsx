@@ -28,6 +28,10 @@ export function AppText({
       maxFontSizeMultiplier={
         variant === 'balance' ? LIMITED_FONT_SCALE : undefined
       }
+      // Unlike View, React Native's Text does not map aria-live.
+      accessibilityLiveRegion={
+        textProps['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       {...textProps}
       style={[
         TEXT_STYLES[variant],

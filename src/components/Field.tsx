@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
+import {AlertText} from './AlertText';
 import {AppText} from './AppText';
 
 interface FieldProps {
@@ -26,11 +27,7 @@ export function Field({
         {label}
       </AppText>
       {children}
-      {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="detail" color="error">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <AlertText message={error} />}
       {error === undefined && hint !== undefined && (
         <AppText variant="detail" color="secondaryText">
           {hint}

@@ -26,7 +26,7 @@ export function LoadingState({
         size="large"
         color={colors.accent}
       />
-      <View aria-live="polite" style={styles.texts}>
+      <View aria-live="polite" collapsable={false} style={styles.texts}>
         <AppText variant="heading" isCentered>
           {title}
         </AppText>

@@ -23,7 +23,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View aria-live="polite" collapsable={false} style={styles.notice}>
       <Icon name={icon} color={color} size={20} />
       <View style={styles.content}>
         <View>

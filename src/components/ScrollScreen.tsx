@@ -1,5 +1,4 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {HeaderHeightContext} from '@react-navigation/elements';
 import {
   useCallback,
   useContext,
@@ -17,8 +16,8 @@ interface ScrollScreenProps {
   children: ReactNode;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
-  /** While set, this content offset scrolls to the top, also after the keyboard or the content resizes. */
-  anchorOffset?: number;
+  /** While set, the content stays scrolled to this offset, also after the keyboard or the content resizes. */
+  anchorOffset?: number | 'end';
 }
 
 export function ScrollScreen({
@@ -28,14 +27,15 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const bottomPadding = {paddingBottom: bottomInset + CARD_MARGIN};
   const scrollRef = useRef<ScrollView>(null);
 
   const scrollToAnchor = useCallback(() => {
-    if (anchorOffset !== undefined) {
+    if (anchorOffset === 'end') {
+      scrollRef.current?.scrollToEnd();
+    } else if (anchorOffset !== undefined) {
       scrollRef.current?.scrollTo({y: anchorOffset});
     }
   }, [anchorOffset]);
@@ -45,9 +45,10 @@ export function ScrollScreen({
   return (
     // Edge-to-edge Android no longer resizes the window, so both platforms need the padding.
     // The keyboard covers the bottom inset, which the offset therefore gives back.
+    // StackHeader is a sibling of this view, so its height is part of the measured position.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight - bottomInset}
+      keyboardVerticalOffset={-bottomInset}
       style={styles.screen}>
       <ScrollView
         ref={scrollRef}

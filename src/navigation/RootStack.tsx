@@ -28,7 +28,9 @@ function RootStackScreens(): ReactNode {
 
   // Full-screen views are pushed, not presented as native modals, which would hide the toast.
   return (
-    <Stack.Navigator>
+    <Stack.Navigator
+      // iOS 26 otherwise goes back on any swipe to the right, also on a photo or a map.
+      screenOptions={{fullScreenGestureEnabled: false}}>
       <Stack.Group screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen

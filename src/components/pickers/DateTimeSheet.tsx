@@ -8,7 +8,7 @@ import {
 } from '../../domain/dates';
 import type {ValidationKey} from '../../i18n/translations/validation';
 import {AppButton} from '../AppButton';
-import {AppText} from '../AppText';
+import {AlertText} from '../AlertText';
 import {ButtonRow} from '../ButtonRow';
 import {Sheet} from '../dialogs/Sheet';
 import {Calendar} from './Calendar';
@@ -52,11 +52,7 @@ export function DateTimeSheet({
       onDismiss={onClose}
       buttons={
         <>
-          {error !== null && (
-            <AppText role="alert" variant="detail" color="error">
-              {t(`validation.${error}`)}
-            </AppText>
-          )}
+          {error !== null && <AlertText message={t(`validation.${error}`)} />}
           <ButtonRow>
             <AppButton
               title={t('common.cancel')}

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {parseTime} from '../../domain/dates';
 import {CARD_PADDING} from '../../theme/metrics';
+import {AlertText} from '../AlertText';
 import {AppText} from '../AppText';
 import {TimeUnitStepper} from './TimeUnitStepper';
 
@@ -53,9 +54,7 @@ export function TimePicker({
         />
       </View>
       {parseTime(hourDigits, minuteDigits) === null && (
-        <AppText role="alert" variant="detail" color="error">
-          {t('common.time.invalid')}
-        </AppText>
+        <AlertText message={t('common.time.invalid')} />
       )}
     </View>
   );

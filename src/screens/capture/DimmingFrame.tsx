@@ -45,6 +45,7 @@ export function DimmingFrame({
 }
 
 const styles = StyleSheet.create({
-  layer: {position: 'absolute'},
+  // Unless a view clips, iOS draws its border into a bitmap, which here would take about 100 MB.
+  layer: {position: 'absolute', overflow: 'hidden'},
   line: {inset: 0, borderWidth: 3},
 });

@@ -19,6 +19,7 @@ export function ScanBatchSummary({batch}: ScanBatchSummaryProps): ReactNode {
   return (
     <View
       aria-live="polite"
+      collapsable={false}
       style={[styles.summary, {backgroundColor: colors.successFill}]}>
       <Icon name="check-circle" color="onFill" size={18} />
       <AppText variant="bodyMedium" color="onFill" style={styles.text}>

@@ -6,7 +6,11 @@ import {AppInput} from '../../components/AppInput';
 import {Field} from '../../components/Field';
 import {useReceiptField} from './useReceiptField';
 
-export function NoteField(): ReactNode {
+interface NoteFieldProps {
+  onFocusChange(isFocused: boolean): void;
+}
+
+export function NoteField({onFocusChange}: NoteFieldProps): ReactNode {
   const {t} = useTranslation();
   const {value, error, onChange} = useReceiptField('note');
   return (
@@ -18,6 +22,8 @@ export function NoteField(): ReactNode {
         multiline
         hasError={error !== undefined}
         onChangeText={onChange}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         style={styles.input}
       />
     </Field>

@@ -37,6 +37,7 @@ export function ReceiptFormScreen({
 }: RootScreenProps<'ReceiptForm'>): ReactNode {
   const {origin} = route.params;
   const [recordId] = useState(() => resolveRecordId(origin));
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
   const storedReceipt = useAppSelector(state =>
     selectReceiptById(state, recordId),
   );
@@ -73,6 +74,8 @@ export function ReceiptFormScreen({
   return (
     <FormProvider {...form}>
       <ScrollScreen
+        // iOS does not scroll a multiline input above the keyboard by itself.
+        anchorOffset={isNoteFocused ? 'end' : undefined}
         footer={
           <SaveButtons
             isDisabled={!isValid}
@@ -105,7 +108,7 @@ export function ReceiptFormScreen({
           </View>
           <CodeField />
           <View style={styles.noteRow}>
-            <NoteField />
+            <NoteField onFocusChange={setIsNoteFocused} />
             <PhotoTile onRecognize={recognizePhoto} />
           </View>
         </SectionCard>

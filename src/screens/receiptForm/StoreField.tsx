@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
@@ -37,6 +38,15 @@ export function StoreField({recognizedName}: StoreFieldProps): ReactNode {
   const hiddenCount = stores.length - visibleStores.length;
   const needsBranchChoice = matchingStores.length > 1 && storeId === null;
 
+  function handleNewStore(): void {
+    // The next screen would not notice a keyboard that is open already.
+    Keyboard.dismiss();
+    navigation.navigate('StoreForm', {
+      initialName: recognizedName ?? undefined,
+      isForReceiptForm: true,
+    });
+  }
+
   return (
     <Field
       label={t('receiptForm.store')}
@@ -64,12 +74,7 @@ export function StoreField({recognizedName}: StoreFieldProps): ReactNode {
           title={joinParts([t('receiptForm.newStore'), newStoreName], ': ')}
           icon="add"
           variant="action"
-          onPress={() =>
-            navigation.navigate('StoreForm', {
-              initialName: recognizedName ?? undefined,
-              isForReceiptForm: true,
-            })
-          }
+          onPress={handleNewStore}
         />
       </ChipRow>
     </Field>

@@ -6,7 +6,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
-import {AppText} from '../../components/AppText';
+import {AlertText} from '../../components/AlertText';
 import {Chip} from '../../components/Chip';
 import {useColors} from '../../context/ThemeContext';
 import {useAppDispatch, useAppSelector} from '../../state/hooks';
@@ -47,14 +47,11 @@ export function WriteFailureBoundary({
               paddingBottom: insets.bottom + CARD_MARGIN,
             },
           ]}>
-          <AppText
-            role="alert"
-            aria-live="assertive"
-            variant="detail"
+          <AlertText
+            message={t('recovery.writeFailed')}
             color="onFill"
-            style={styles.message}>
-            {t('recovery.writeFailed')}
-          </AppText>
+            style={styles.message}
+          />
           <Chip
             title={t('common.retry')}
             variant="onFill"

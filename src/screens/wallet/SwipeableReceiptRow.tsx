@@ -11,17 +11,22 @@ import type {Receipt} from '../../types/receipt';
 import {ReceiptRow, type ReceiptRowProps} from './ReceiptRow';
 import {SwipeAction} from './SwipeAction';
 
-function SwipeableRow(
-  props: ReceiptRowProps,
-): ReactNode {
+function SwipeableRow(props: ReceiptRowProps): ReactNode {
   const {receipt, actions} = props;
   const {t} = useTranslation();
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const wasSwipedRef = useRef(false);
 
   // The list recycles this row for other receipts, which must not inherit its open state.
   useEffect(() => {
+    if (!wasSwipedRef.current) {
+      return;
+    }
+    wasSwipedRef.current = false;
     swipeableRef.current?.reset();
+    // reset() leaves the tap-to-close gesture enabled, which swallows the row's taps on iOS.
+    swipeableRef.current?.close();
   }, [receipt.id]);
 
   function runAction(action: (receipt: Receipt) => void): void {
@@ -31,6 +36,7 @@ function SwipeableRow(
 
   // `direction` is that of the swipe, not the side that opens.
   function handleWillOpen(direction: SwipeDirection): void {
+    wasSwipedRef.current = true;
     if (direction === SwipeDirection.RIGHT) {
       runAction(actions.openRedeemView);
     }

@@ -1,9 +1,4 @@
-import {
-  readFile,
-  stat,
-  TemporaryDirectoryPath,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import {stat, TemporaryDirectoryPath} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -15,6 +10,7 @@ import {
 import type {DocumentService, PickedDocument} from '../DocumentService';
 import {deleteIfExists} from './deleteIfExists';
 import {convertPathToUri, convertUriToPath} from './fileUri';
+import {readTextFile, writeTextFile} from './textFiles';
 
 /** Resolves with null if the user cancels, which the library reports as a rejection. */
 async function waitForDialog<T>(dialogResult: Promise<T>): Promise<T | null> {
@@ -31,11 +27,11 @@ async function waitForDialog<T>(dialogResult: Promise<T>): Promise<T | null> {
   }
 }
 
-function createDocument(path: string, byteCount: number): PickedDocument {
-  return {byteCount, readText: () => readFile(path, 'utf8')};
-}
-
-async function copyDocumentToCache(uri: string): Promise<PickedDocument> {
+/** iOS hands over a temporary file. Android's `content:` URI is copied to the cache first. */
+async function resolveLocalPath(uri: string): Promise<string> {
+  if (!uri.startsWith('content:')) {
+    return convertUriToPath(uri);
+  }
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: 'import.json'}],
     destination: 'cachesDirectory',
@@ -43,8 +39,7 @@ async function copyDocumentToCache(uri: string): Promise<PickedDocument> {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed for ${uri}: ${copy.copyError}`);
   }
-  const path = convertUriToPath(copy.localUri);
-  return createDocument(path, (await stat(path)).size);
+  return convertUriToPath(copy.localUri);
 }
 
 export const documentService: DocumentService = {
@@ -52,7 +47,7 @@ export const documentService: DocumentService = {
     // iOS ignores the fileName option and proposes the name of the source file.
     const sourcePath = `${TemporaryDirectoryPath}/${fileName}`;
     try {
-      await writeFile(sourcePath, text, 'utf8');
+      await writeTextFile(sourcePath, text);
       const results = await waitForDialog(
         saveDocuments({
           sourceUris: [convertPathToUri(sourcePath)],
@@ -80,8 +75,16 @@ export const documentService: DocumentService = {
     }
     const [{uri, size}] = results;
     // An Android provider may report no size, in which case a local copy is measured.
-    return size === null
-      ? copyDocumentToCache(uri)
-      : createDocument(convertUriToPath(uri), size);
+    if (size === null) {
+      const path = await resolveLocalPath(uri);
+      return {
+        byteCount: (await stat(path)).size,
+        readText: () => readTextFile(path),
+      };
+    }
+    return {
+      byteCount: size,
+      readText: async () => readTextFile(await resolveLocalPath(uri)),
+    };
   },
 };

@@ -2,12 +2,11 @@ import {
   DocumentDirectoryPath,
   exists,
   moveFile,
-  readFile,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 
 import type {SnapshotService} from '../SnapshotService';
 import {deleteIfExists} from './deleteIfExists';
+import {readTextFile, writeTextFile} from './textFiles';
 
 const CURRENT_PATH = `${DocumentDirectoryPath}/snapshot.json`;
 const PREVIOUS_PATH = `${DocumentDirectoryPath}/snapshot.previous.json`;
@@ -17,14 +16,14 @@ export const snapshotService: SnapshotService = {
   async readSnapshot(): Promise<string | null> {
     for (const path of [CURRENT_PATH, PREVIOUS_PATH]) {
       if (await exists(path)) {
-        return readFile(path, 'utf8');
+        return readTextFile(path);
       }
     }
     return null;
   },
 
   async writeSnapshot(serializedState: string): Promise<void> {
-    await writeFile(PARTIAL_PATH, serializedState, 'utf8');
+    await writeTextFile(PARTIAL_PATH, serializedState);
     // moveFile does not overwrite on iOS, so the old snapshot stays readable at PREVIOUS_PATH meanwhile.
     if (await exists(CURRENT_PATH)) {
       await deleteIfExists(PREVIOUS_PATH);

@@ -49,9 +49,24 @@ const mocks = Object.fromEntries(
   Object.keys(operations).map(name => [name, jest.fn()]),
 );
 
-/** react-native-fs in memory. As on iOS, `moveFile` does not overwrite. */
+class File {
+  constructor(uri) {
+    this.path = decodeURIComponent(new URL(uri).pathname);
+  }
+
+  async text() {
+    return operations.readFile(this.path);
+  }
+
+  write(content) {
+    operations.writeFile(this.path, content);
+  }
+}
+
+/** react-native-fs and expo-file-system in memory. As on iOS, `moveFile` does not overwrite. */
 export const fakeFileSystem = {
   files,
+  expoModule: {File},
   module: {
     DocumentDirectoryPath: '/My App/Documents',
     CachesDirectoryPath: '/My App/Caches',

@@ -62,7 +62,7 @@ function renderReadyMap(content) {
 
 it.each([
   ['android', false, 'SchematicMap'],
-  ['android', true, 'StreetMap'],
+  ['android', true, 'FocusedStreetMap'],
   ['ios', false, 'StreetMap'],
 ])(
   'on %s with hasGoogleMapsKey %s uses %s',

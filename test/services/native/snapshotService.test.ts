@@ -1,4 +1,5 @@
-import {moveFile, writeFile} from '@dr.pogodin/react-native-fs';
+import {moveFile} from '@dr.pogodin/react-native-fs';
+import {File} from 'expo-file-system';
 
 import {snapshotService} from '../../../src/services/native/snapshotService';
 import {fakeFileSystem} from './fakeFileSystem';
@@ -7,16 +8,22 @@ jest.mock(
   '@dr.pogodin/react-native-fs',
   () => require('./fakeFileSystem').fakeFileSystem.module,
 );
+jest.mock(
+  'expo-file-system',
+  () => require('./fakeFileSystem').fakeFileSystem.expoModule,
+);
 
 const {files} = fakeFileSystem;
 
 beforeEach(fakeFileSystem.reset);
 
 async function interruptDuringWrite(serializedState) {
-  writeFile.mockImplementationOnce(async (path, content) => {
-    files.set(path, content.slice(0, 2));
-    throw new Error('interrupted');
-  });
+  jest
+    .spyOn(File.prototype, 'write')
+    .mockImplementationOnce(function (content) {
+      files.set(this.path, content.slice(0, 2));
+      throw new Error('interrupted');
+    });
   await expect(snapshotService.writeSnapshot(serializedState)).rejects.toThrow(
     'interrupted',
   );
