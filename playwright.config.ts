@@ -33,6 +33,7 @@ export default defineConfig({
   ].map(server => ({
     ...server,
     cwd: __dirname,
+    gracefulShutdown: {signal: 'SIGTERM', timeout: 5000},
     timeout: FIRST_BUNDLE_TIMEOUT_MS,
     reuseExistingServer: !process.env.CI,
   })),

@@ -9,7 +9,6 @@ export function createStorageStandIn(disk: PreviewDisk): StorageService {
   return {
     getItem: async key => disk.entries.get(STORAGE_DIRECTORY + key) ?? null,
     setItem: (key, value) => disk.writeEntry(STORAGE_DIRECTORY + key, value),
-    removeItem: key => disk.deleteEntry(STORAGE_DIRECTORY + key),
   };
 }
 

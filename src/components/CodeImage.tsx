@@ -37,7 +37,7 @@ export function CodeImage({
   // react-native-svg truncates a numeric size to whole dp, which would break whole-pixel modules.
   // The View therefore holds the exact size, and the drawing uses one unit per module.
   return (
-    <View style={[styles.paper, {width, height}]}>
+    <View style={[styles.background, {width, height}]}>
       <Svg
         width="100%"
         height="100%"
@@ -61,5 +61,5 @@ export function CodeImage({
 }
 
 const styles = StyleSheet.create({
-  paper: {backgroundColor: '#ffffff'},
+  background: {backgroundColor: '#ffffff'},
 });

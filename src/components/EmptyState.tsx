@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useColors} from '../context/ThemeContext';
 import {AppText} from './AppText';
@@ -7,6 +7,8 @@ import {ButtonRow} from './ButtonRow';
 import {Icon, type IconName} from './Icon';
 import {ReceiptGlyph} from './ReceiptGlyph';
 import {SectionCard} from './SectionCard';
+
+const SHORT_SCREEN_HEIGHT = 680;
 
 interface EmptyStateProps {
   title: string;
@@ -25,14 +27,20 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   const colors = useColors();
+  // On a short screen, the buttons need the height more.
+  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 72 : 128;
   return (
     <SectionCard>
-      <View style={[styles.illustration, {backgroundColor: colors.tint}]}>
+      <View
+        style={[
+          styles.illustration,
+          {width: size, height: size, backgroundColor: colors.tint},
+        ]}>
         {icon ? (
-          <Icon name={icon} size={56} />
+          <Icon name={icon} size={size / 2} />
         ) : (
           <ReceiptGlyph
-            size={100}
+            size={size * 0.75}
             paperColor={colors.onFill}
             bottleColor={colors.primary}
           />
@@ -53,8 +61,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   illustration: {
-    width: 128,
-    height: 128,
     borderRadius: 64,
     marginTop: 16,
     alignSelf: 'center',

@@ -11,8 +11,8 @@ interface CodeLayoutOptions {
   /** The space for the code, in dp. */
   bounds: Size;
   pixelRatio: number;
-  /** Inverts the automatic orientation of a linear code. */
-  isRotationToggled: boolean;
+  /** The orientation that the user chose for a linear code, or null for the automatic one. */
+  isRotationRequested: boolean | null;
   isSmaller: boolean;
 }
 
@@ -35,7 +35,7 @@ function fitModulePixels(
 
 function shouldRotate(
   symbol: CodeSymbol,
-  {bounds, pixelRatio, isRotationToggled}: CodeLayoutOptions,
+  {bounds, pixelRatio, isRotationRequested}: CodeLayoutOptions,
 ): boolean {
   const uprightPixels = fitModulePixels(symbol, bounds.width, pixelRatio);
   const rotatedPixels = fitModulePixels(symbol, bounds.height, pixelRatio);
@@ -43,8 +43,8 @@ function shouldRotate(
     uprightPixels / pixelRatio < MIN_UPRIGHT_MODULE_DP &&
     rotatedPixels > uprightPixels;
   const fitsBothWays = uprightPixels > 0 && rotatedPixels > 0;
-  return isRotationToggled && fitsBothWays
-    ? !isRotationBetter
+  return fitsBothWays
+    ? isRotationRequested ?? isRotationBetter
     : isRotationBetter;
 }
 

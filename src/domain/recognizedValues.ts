@@ -12,12 +12,16 @@ import type {ReceiptFormValues} from './receiptForm';
 const MIN_TRUSTED_CONFIDENCE = 0.7;
 
 export type RecognizedValues = Partial<
-  Pick<ReceiptFormValues, 'amount' | 'issuedAt' | 'itemCount' | 'receiptCode'>
+  Pick<
+    ReceiptFormValues,
+    'amount' | 'issuedAt' | 'itemCount' | 'receiptCode' | 'storeId'
+  >
 >;
 
 /** Converts `result` to form values, leaving out each one that the form would reject. */
 export function getRecognizedValues(
   result: RecognitionResult,
+  stores: Store[],
   language: Language,
   now: Date,
 ): RecognizedValues {
@@ -49,15 +53,22 @@ export function getRecognizedValues(
   ) {
     values.receiptCode = receiptCode;
   }
+  const matchingStores = findStoresByName(stores, result.storeName ?? '');
+  if (matchingStores.length === 1) {
+    values.storeId = matchingStores[0].id;
+  }
   return values;
 }
 
-/** Whether the shopper should be asked to check the recognized `values`. */
+/** Whether the shopper should check the form: `result` is weak, or disagrees with `formValues`. */
 export function isUncertain(
-  confidence: number,
-  values: RecognizedValues,
+  {confidence, amountCents, code}: RecognitionResult,
+  formValues: ReceiptFormValues,
 ): boolean {
-  return confidence < MIN_TRUSTED_CONFIDENCE || values.amount === undefined;
+  const amount = parseAmountCents(formValues.amount);
+  const hasSameAmount = amount.isValid && amount.value === amountCents;
+  const hasOtherCode = code !== null && code !== formValues.receiptCode?.code;
+  return confidence < MIN_TRUSTED_CONFIDENCE || !hasSameAmount || hasOtherCode;
 }
 
 function containsWords(text: string, words: string): boolean {

@@ -21,26 +21,35 @@ export interface ScanBatch {
   amountCents: number;
 }
 
-/** Whether a photo starts a new receipt or goes back to the form that asked for it. */
-type PhotoTarget = 'newReceipt' | 'openForm';
+interface PhotoRequest {
+  /** A retake and an attachment go back to the open form. Only an attachment is not recognized at once. */
+  target: 'newReceipt' | 'retake' | 'attachment';
+  batch?: ScanBatch;
+}
 
 /** Where the content of the receipt form comes from. */
 export type ReceiptFormOrigin =
   | {kind: 'manual'}
   | {kind: 'edit'; receiptId: string}
-  | {kind: 'scan'; receiptCode: ReceiptCode; batch?: ScanBatch}
-  | {kind: 'photo'; photoRef: string; pendingPhotoId?: string};
+  | {kind: 'scan'; receiptCode: ReceiptCode}
+  | {
+      kind: 'photo';
+      photoRef: string;
+      pendingPhotoId: string;
+      isNewPhoto: boolean;
+    };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddSheet: undefined;
   Scanner: {batch: ScanBatch} | undefined;
-  PhotoCapture: {target: PhotoTarget};
-  PhotoCrop: {target: PhotoTarget; imageUri: string; imageSize: Size};
+  PhotoCapture: PhotoRequest;
+  PhotoCrop: PhotoRequest & {imageUri: string; imageSize: Size};
   PhotoViewer: {photoRef: string};
   /** The store form and the crop screen return their results in the optional params. */
   ReceiptForm: {
     origin: ReceiptFormOrigin;
+    batch?: ScanBatch;
     createdStoreId?: string;
     capturedPhotoRef?: string;
   };

@@ -16,6 +16,6 @@ export interface ReminderSettings {
   /** Local time as `HH:mm`. */
   time: string;
   scheduledIds: string[];
-  /** Whether the Wallet's one-time offer of reminders was dismissed or accepted. */
+  /** Whether the Wallet's one-time offer of reminders was dismissed, or reminders have been on. */
   isOfferDismissed: boolean;
 }

@@ -6,7 +6,7 @@ import {encodeSymbol, getTotalModules} from '../../src/domain/codeSymbol';
 const DEFAULT_OPTIONS = {
   bounds: {width: 320, height: 480},
   pixelRatio: 2,
-  isRotationToggled: false,
+  isRotationRequested: null,
   isSmaller: false,
 };
 
@@ -20,7 +20,7 @@ const optionsArbitrary = fc.record({
     height: fc.integer({min: 280, max: 900}),
   }),
   pixelRatio: fc.constantFrom(1, 1.5, 2, 2.625, 2.75, 3, 3.5),
-  isRotationToggled: fc.boolean(),
+  isRotationRequested: fc.option(fc.boolean()),
   isSmaller: fc.boolean(),
 });
 
@@ -85,9 +85,10 @@ it('stays upright when rotating would not enlarge the modules', () => {
   ).toBe(false);
 });
 
-it('inverts the automatic orientation on request', () => {
+it('overrides the automatic orientation on request', () => {
   expect(
-    layOutCode('code128', '1'.repeat(32), {isRotationToggled: true}).isRotated,
+    layOutCode('code128', '1'.repeat(32), {isRotationRequested: false})
+      .isRotated,
   ).toBe(false);
 });
 

@@ -8,6 +8,7 @@ import {buildStore, NOW} from '../support/builders';
 function convertResult(overrides) {
   return getRecognizedValues(
     buildRecognitionResult(overrides),
+    [],
     'de',
     new Date(NOW),
   );

@@ -7,9 +7,6 @@ export function createFakeStorage() {
     async setItem(key, value) {
       values.set(key, value);
     },
-    async removeItem(key) {
-      values.delete(key);
-    },
   };
   return {...storage, values};
 }

@@ -1,8 +1,24 @@
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 
+import {DOUBLE_TAP_INTERVAL_MS} from '../../src/components/DoubleTapGuard';
 import {advanceTime} from './renderApp';
 
+function isGuarded(element) {
+  return (
+    element !== null &&
+    (element.props.pointerEvents === 'none' || isGuarded(element.parent))
+  );
+}
+
+/** Presses at once, as the second touch of a double tap does. */
+export async function pressImmediately(name) {
+  await userEvent.press(screen.getByRole('button', {name}));
+}
+
 export async function pressControl(role, name) {
+  if (isGuarded(screen.getByRole(role, {name}))) {
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  }
   await userEvent.press(screen.getByRole(role, {name}));
   await advanceTime();
 }

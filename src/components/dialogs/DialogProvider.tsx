@@ -1,9 +1,10 @@
 import {createContext, useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 
 import {useRequiredContext} from '../../context/useRequiredContext';
 import {AppButton, type ButtonVariant} from '../AppButton';
+import {DoubleTapGuard} from '../DoubleTapGuard';
 import {ListRow, type ListRowProps} from '../ListRow';
 import {Sheet} from './Sheet';
 
@@ -51,7 +52,7 @@ export function DialogProvider({children}: DialogProviderProps): ReactNode {
           message={dialog.message}
           onDismiss={handleCancel}
           buttons={
-            <>
+            <DoubleTapGuard contentKey={dialog.title} style={styles.buttons}>
               {dialog.buttons?.map(button => (
                 <AppButton
                   key={button.title}
@@ -64,7 +65,7 @@ export function DialogProvider({children}: DialogProviderProps): ReactNode {
                 variant="text"
                 onPress={handleCancel}
               />
-            </>
+            </DoubleTapGuard>
           }>
           {dialog.items?.map((item, index) => (
             <ListRow
@@ -83,3 +84,7 @@ export function DialogProvider({children}: DialogProviderProps): ReactNode {
 export function useShowDialog(): ShowDialog {
   return useRequiredContext(DialogContext, 'DialogContext');
 }
+
+const styles = StyleSheet.create({
+  buttons: {gap: 8},
+});

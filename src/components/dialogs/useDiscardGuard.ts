@@ -11,7 +11,10 @@ interface DiscardGuard {
 }
 
 /** Asks before a screen with unsaved changes closes, whether by button, gesture or back key. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  onDiscarded?: () => void,
+): DiscardGuard {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showDialog = useShowDialog();
@@ -36,7 +39,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     if (isDisabledRef.current) {
       navigation.dispatch(data.action);
     } else {
-      confirmDiscard(() => navigation.dispatch(data.action));
+      confirmDiscard(() => {
+        navigation.dispatch(data.action);
+        onDiscarded?.();
+      });
     }
   });
 

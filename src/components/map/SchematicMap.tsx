@@ -15,7 +15,7 @@ const MIN_SCALE_LENGTH_DP = 32;
 /** Draws pin, position and route to scale where no street map is available. */
 export function SchematicMap(content: MapContent): ReactNode {
   const {destination, pinColorHex, position, routePoints} = content;
-  const {ground, ring} = MAP_COLORS[useScheme()];
+  const {background, ring} = MAP_COLORS[useScheme()];
   const {viewport, isMeasured, handleLayout} = useMapViewport(content);
   const scaleMeters = getScaleMeters(
     MIN_SCALE_LENGTH_DP * viewport.metersPerDp,
@@ -26,7 +26,7 @@ export function SchematicMap(content: MapContent): ReactNode {
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.map, {backgroundColor: ground}]}>
+      style={[styles.map, {backgroundColor: background}]}>
       {isMeasured && (
         <>
           {/* react-native-svg would truncate a numeric width or height to whole dp. */}

@@ -64,15 +64,19 @@ function selectNewerReceipts(
     (receiptById.get(id) ?? pendingPhotoById.get(id))?.photoRef ??
     null;
 
-  return backup.receipts
-    .filter(
-      ({id, updatedAt}) => updatedAt > (receiptById.get(id)?.updatedAt ?? ''),
-    )
-    .map(receipt => ({
-      ...receipt,
-      storeId: storeById.has(receipt.storeId ?? '') ? receipt.storeId : null,
-      photoRef: receipt.photoRef === null ? null : findPhotoRef(receipt.id),
-    }));
+  // Deleting a store clears `storeId` without changing `updatedAt`, which an earlier export undoes.
+  const isNewer = ({id, updatedAt, storeId}: Receipt): boolean => {
+    const existing = receiptById.get(id);
+    return updatedAt === existing?.updatedAt
+      ? existing.storeId === null && storeById.has(storeId ?? '')
+      : updatedAt > (existing?.updatedAt ?? '');
+  };
+
+  return backup.receipts.filter(isNewer).map(receipt => ({
+    ...receipt,
+    storeId: storeById.has(receipt.storeId ?? '') ? receipt.storeId : null,
+    photoRef: receipt.photoRef === null ? null : findPhotoRef(receipt.id),
+  }));
 }
 
 /** Merges by id, as docs/data-format.md describes. `localPhotoRefs` names the files on this device. */

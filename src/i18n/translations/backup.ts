@@ -164,7 +164,7 @@ const de: typeof en = {
     unsaved: 'Importiert, aber noch nicht gespeichert',
     unsavedMessage: 'Heb die Datei auf, bis deine Änderungen gespeichert sind.',
     remindersDenied:
-      'Die Erinnerungen sind aus, weil Bonparat keine Benachrichtigungen senden darf.',
+      'Die Erinnerungen sind aus, weil Bonparat keine Mitteilungen senden darf.',
     failed: 'Es wurde nichts importiert',
     errors: {
       readFailed:

@@ -74,7 +74,7 @@ const de: typeof en = {
   cameraError: {
     title: 'Die Kamera reagiert nicht',
     message:
-      'Vielleicht nutzt sie gerade eine andere App. Schließe diese und versuch es noch einmal.',
+      'Vielleicht wird sie gerade von einer anderen App genutzt. Schließe diese und versuch es noch einmal.',
   },
   photo: {
     hint: 'Nimm den ganzen Bon ins Bild',

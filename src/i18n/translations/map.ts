@@ -1,5 +1,5 @@
 const en = {
-  title: 'Way to the store',
+  title: 'Directions',
   label: 'Map with the location of the store',
   routeLabel: 'Map with the route to the store',
   show: 'Show map',
@@ -35,7 +35,7 @@ const en = {
         'Allow location access to see the route from where you are, or use your maps app.',
     },
     unavailable: {
-      title: 'Position not found',
+      title: 'Location not found',
       message: 'Check that location is turned on, or use your maps app.',
     },
     cancelled: {
@@ -102,7 +102,7 @@ const de: typeof en = {
   changeLocation: 'Standort ändern',
   openInMapsApp: 'In Karten-App öffnen',
   noMapsApp:
-    'Es ließ sich keine Karten-App öffnen. Installiere eine und versuch es noch mal.',
+    'Es ließ sich keine Karten-App öffnen. Installiere eine und versuch es noch einmal.',
   travelMode: 'Verkehrsmittel',
   modes: {walking: 'Zu Fuß', cycling: 'Rad', driving: 'Auto'},
   hours: '{{hours}}\u00a0Std.',
@@ -151,11 +151,11 @@ const de: typeof en = {
     },
     unavailable: {
       title: 'Route nicht geladen',
-      message: 'Versuch es gleich noch mal oder nutze deine Karten-App.',
+      message: 'Versuch es gleich noch einmal oder nutze deine Karten-App.',
     },
     cancelled: {
       title: 'Route abgebrochen',
-      message: 'Versuch es noch mal oder nutze deine Karten-App.',
+      message: 'Versuch es noch einmal oder nutze deine Karten-App.',
     },
   },
   addressFailures: {
@@ -174,11 +174,11 @@ const de: typeof en = {
     },
     unavailable: {
       title: 'Suche nicht erreichbar',
-      message: 'Versuch es gleich noch mal oder nutze deine Karten-App.',
+      message: 'Versuch es gleich noch einmal oder nutze deine Karten-App.',
     },
     cancelled: {
       title: 'Suche abgebrochen',
-      message: 'Versuch es noch mal oder nutze deine Karten-App.',
+      message: 'Versuch es noch einmal oder nutze deine Karten-App.',
     },
   },
 };

@@ -42,6 +42,7 @@ const en = {
       'A redeemed receipt for {{amount}} from {{date}} has the same code.',
     openExisting: 'Open existing',
     saveAnyway: 'Save anyway',
+    continueAnyway: 'Continue anyway',
   },
   hints: {
     keepPaper:
@@ -73,7 +74,7 @@ const de: typeof en = {
   addedBy: 'Erfasst per',
   note: 'Notiz',
   redeem: 'Einlösen',
-  markRedeemed: 'Schon eingelöst',
+  markRedeemed: 'Abhaken',
   markedRedeemed: '{{amount}} eingelöst',
   reopen: 'Wieder öffnen',
   reopened: 'Der Bon über {{amount}} ist wieder offen',
@@ -96,6 +97,7 @@ const de: typeof en = {
       'Ein eingelöster Bon über {{amount}} vom {{date}} hat denselben Code.',
     openExisting: 'Vorhandenen öffnen',
     saveAnyway: 'Trotzdem speichern',
+    continueAnyway: 'Trotzdem fortfahren',
   },
   hints: {
     keepPaper:

@@ -17,6 +17,8 @@ const en = {
   codePlaceholder: 'Digits under the barcode',
   codeHint: 'Optional, but needed to show the code at the till.',
   codeFormat: 'Code format',
+  codeTooWide:
+    'In this format the code is too long for your screen. Add a photo of the receipt.',
   editCode: 'Edit code',
   optional: 'Optional',
   status: 'Status',
@@ -38,7 +40,7 @@ const en = {
     uncertain: {
       title: 'Please check the details',
       message:
-        'The photo was hard to read, so something may be wrong or missing.',
+        'Something may be wrong or missing. Compare the details with your receipt.',
     },
     failed: {
       title: "Couldn't read receipt",
@@ -73,6 +75,8 @@ const de: typeof en = {
   codePlaceholder: 'Ziffern unter dem Barcode',
   codeHint: 'Optional, aber nötig, um den Code an der Kasse zu zeigen.',
   codeFormat: 'Code-Format',
+  codeTooWide:
+    'In diesem Format ist der Code zu lang für deinen Bildschirm. Ergänze ein Foto des Bons.',
   editCode: 'Code bearbeiten',
   optional: 'Optional',
   status: 'Status',
@@ -94,7 +98,7 @@ const de: typeof en = {
     uncertain: {
       title: 'Bitte prüfe die Angaben',
       message:
-        'Das Foto war schwer zu lesen. Es kann etwas fehlen oder falsch sein.',
+        'Es kann etwas fehlen oder falsch sein. Vergleiche die Angaben mit deinem Bon.',
     },
     failed: {
       title: 'Bon konnte nicht gelesen werden',

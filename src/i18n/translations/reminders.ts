@@ -3,7 +3,7 @@ const en = {
   remindMe: 'Remind me',
   off: 'Off',
   interrupted: 'Needs attention',
-  offHint: 'To take your receipts along',
+  offHint: 'Off. Turn it on to be reminded.',
   next: 'Next: {{weekday}}, {{date}} at {{time}}',
   shoppingDays: 'Shopping days',
   everyDay: 'Every day',
@@ -16,7 +16,7 @@ const en = {
   testResults: {
     sent: 'Test reminder sent',
     blocked: 'Allow notifications to get a test reminder.',
-    failed: "Couldn't send the test reminder. Try again.",
+    failed: 'Couldn’t send the test reminder. Try again.',
   },
   weekdays: {
     day1: 'Monday',
@@ -52,15 +52,15 @@ const en = {
     denied: {
       title: 'Notifications are turned off',
       message:
-        "Bonparat can only remind you if you allow its notifications in your phone's settings.",
+        'Bonparat can only remind you if you allow its notifications in your phone’s settings.',
     },
     channelBlocked: {
       title: 'Reminders are blocked',
       message:
-        "Turn on “Shopping-day reminders” in your phone's notification settings.",
+        'Turn on “Shopping-day reminders” in your phone’s notification settings.',
     },
     schedulingFailed: {
-      title: "Couldn't update your reminders",
+      title: 'Couldn’t update your reminders',
       message: 'They may be missing or out of date until this works again.',
     },
   },
@@ -71,7 +71,7 @@ const en = {
     dismiss: 'No thanks',
   },
   openForm: {
-    message: "You haven't saved this yet.",
+    message: 'You haven’t saved this yet.',
     openWallet: 'Go to Wallet',
   },
 };
@@ -81,7 +81,7 @@ const de: typeof en = {
   remindMe: 'Erinnere mich',
   off: 'Aus',
   interrupted: 'Bitte prüfen',
-  offHint: 'Damit du an deine Bons denkst',
+  offHint: 'Aus. Schalte sie ein, um erinnert zu werden.',
   next: 'Nächste: {{weekday}}, {{date}} um {{time}}',
   shoppingDays: 'Einkaufstage',
   everyDay: 'Täglich',
@@ -153,7 +153,7 @@ const de: typeof en = {
   },
   openForm: {
     message: 'Du hast noch nicht gespeichert.',
-    openWallet: 'Zu den Bons',
+    openWallet: 'Zu deinen Bons',
   },
 };
 

@@ -41,7 +41,7 @@ const en = {
         message: 'Search for the store instead, or allow access in Settings.',
       },
       unavailable: {
-        title: 'Position not found',
+        title: 'Location not found',
         message: 'Check that location is turned on, or search for the store.',
       },
     },

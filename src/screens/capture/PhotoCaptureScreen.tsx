@@ -29,7 +29,7 @@ export function PhotoCaptureScreen({
   const camera = useCamera();
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const [busySource, setBusySource] = useState<PhotoSource | null>(null);
-  const {target} = route.params;
+  const {target, batch} = route.params;
 
   useEffect(
     () => () => {
@@ -51,7 +51,12 @@ export function PhotoCaptureScreen({
         const {uri, ...imageSize} = await images.normalizeImage(sourceUri);
         // The shopper can close the camera while the image is being processed.
         if (navigation.isFocused()) {
-          navigation.navigate('PhotoCrop', {target, imageUri: uri, imageSize});
+          navigation.navigate('PhotoCrop', {
+            target,
+            batch,
+            imageUri: uri,
+            imageSize,
+          });
         }
       }
     } catch {
@@ -87,7 +92,10 @@ export function PhotoCaptureScreen({
               icon="keyboard"
               variant="neutral"
               onPress={() =>
-                navigation.replace('ReceiptForm', {origin: {kind: 'manual'}})
+                navigation.replace('ReceiptForm', {
+                  origin: {kind: 'manual'},
+                  batch,
+                })
               }
             />
           )}

@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import uuid from 'react-native-uuid';
 
 import {AppButton} from '../../components/AppButton';
 import {Chip} from '../../components/Chip';
@@ -14,7 +15,7 @@ import {ZoomButtons} from '../../components/ZoomButtons';
 import {rotateSize} from '../../domain/photoCrop';
 import {useAppDispatch} from '../../state/hooks';
 import {draftPhotoReleased} from '../../state/photoListeners';
-import {saveEditedPhoto} from '../../state/photoThunks';
+import {saveEditedPhoto, savePendingPhoto} from '../../state/photoThunks';
 import {CARD_MARGIN} from '../../theme/metrics';
 import type {RootScreenProps} from '../../types/navigation';
 import {returnToReceiptForm} from '../receiptForm/returnToReceiptForm';
@@ -34,7 +35,7 @@ export function PhotoCropScreen({
   navigation,
   route,
 }: RootScreenProps<'PhotoCrop'>): ReactNode {
-  const {target, imageUri, imageSize} = route.params;
+  const {target, batch, imageUri, imageSize} = route.params;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const editor = useCropEditor(imageSize);
@@ -46,14 +47,28 @@ export function PhotoCropScreen({
     editor.centerImage();
   }
 
+  function openNewReceipt(photoRef: string): void {
+    const pendingPhotoId = uuid.v4();
+    // As a pending photo it survives if the app is killed. The form reports a full wallet on Save.
+    dispatch(savePendingPhoto(photoRef, pendingPhotoId));
+    if (batch) {
+      navigation.popTo('Scanner', {batch});
+    } else {
+      navigation.popToTop();
+    }
+    navigation.navigate('ReceiptForm', {
+      origin: {kind: 'photo', photoRef, pendingPhotoId, isNewPhoto: true},
+      batch,
+    });
+  }
+
   function deliverPhoto(photoRef: string): void {
     if (!navigation.isFocused()) {
       dispatch(draftPhotoReleased(photoRef));
-    } else if (target === 'openForm') {
+    } else if (target !== 'newReceipt') {
       returnToReceiptForm(navigation, {capturedPhotoRef: photoRef});
     } else {
-      navigation.popToTop();
-      navigation.navigate('ReceiptForm', {origin: {kind: 'photo', photoRef}});
+      openNewReceipt(photoRef);
     }
   }
 
@@ -113,7 +128,7 @@ export function PhotoCropScreen({
         <Notice
           icon="lock-outline"
           message={
-            target === 'newReceipt'
+            target !== 'attachment'
               ? t('capture.crop.privacy')
               : t('capture.crop.localOnly')
           }

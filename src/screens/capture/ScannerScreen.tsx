@@ -31,11 +31,12 @@ export function ScannerScreen({
   const aimHint = batch ? t('capture.nextReceiptHint') : t('capture.aimHint');
 
   const handleTakePhoto = (): void =>
-    navigation.navigate('PhotoCapture', {target: 'newReceipt'});
+    navigation.navigate('PhotoCapture', {target: 'newReceipt', batch});
   const handleFrame = useCodeScanner({
     onAccept: receiptCode =>
       navigation.navigate('ReceiptForm', {
-        origin: {kind: 'scan', receiptCode, batch},
+        origin: {kind: 'scan', receiptCode},
+        batch,
       }),
     onTakePhoto: handleTakePhoto,
   });
@@ -77,7 +78,10 @@ export function ScannerScreen({
             icon="keyboard"
             variant="neutral"
             onPress={() =>
-              navigation.navigate('ReceiptForm', {origin: {kind: 'manual'}})
+              navigation.navigate('ReceiptForm', {
+                origin: {kind: 'manual'},
+                batch,
+              })
             }
           />
         </ButtonRow>

@@ -52,11 +52,10 @@ export function useCodeScanner({
   function handleCode(receiptCode: ReceiptCode): void {
     const duplicate = findDuplicateReceipt(receipts, receiptCode.code);
     if (duplicate) {
-      warnAboutDuplicate(
-        duplicate,
-        () => onAccept(receiptCode),
-        resumeScanning,
-      );
+      warnAboutDuplicate(duplicate, {
+        onAccept: () => onAccept(receiptCode),
+        onCancel: resumeScanning,
+      });
     } else {
       onAccept(receiptCode);
     }

@@ -2,6 +2,7 @@ import {useLayoutEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 import {IconButton} from '../../components/IconButton';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {useCloseAfterDeletion} from '../../components/useCloseAfterDeletion';
@@ -56,7 +57,12 @@ export function ReceiptDetailScreen({
     return null;
   }
   return (
-    <ScrollScreen footer={<ReceiptDetailFooter receipt={receipt} />}>
+    <ScrollScreen
+      footer={
+        <DoubleTapGuard contentKey={receipt.status}>
+          <ReceiptDetailFooter receipt={receipt} />
+        </DoubleTapGuard>
+      }>
       <ReceiptSummaryCard
         receipt={receipt}
         onShowPhoto={photoRef => navigation.navigate('PhotoViewer', {photoRef})}

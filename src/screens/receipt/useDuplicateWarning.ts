@@ -6,10 +6,16 @@ import {useFormatters} from '../../i18n/useFormatters';
 import type {Receipt} from '../../types/receipt';
 import {useReceiptActions} from './useReceiptActions';
 
+interface DuplicateAnswers {
+  /** Replaces "Save anyway". */
+  acceptTitle?: string;
+  onAccept(): void;
+  onCancel?(): void;
+}
+
 type WarnAboutDuplicate = (
   duplicate: Receipt,
-  onSaveAnyway: () => void,
-  onCancel?: () => void,
+  answers: DuplicateAnswers,
 ) => void;
 
 /** Returns the function that shows "Already in wallet". */
@@ -19,7 +25,7 @@ export function useDuplicateWarning(): WarnAboutDuplicate {
   const {openDetail} = useReceiptActions();
   const showDialog = useShowDialog();
 
-  return (duplicate, onSaveAnyway, onCancel) =>
+  return (duplicate, {acceptTitle, onAccept, onCancel}) =>
     showDialog({
       title: t('receipt.duplicate.title'),
       message: t(`receipt.duplicate.${duplicate.status}`, {
@@ -32,9 +38,9 @@ export function useDuplicateWarning(): WarnAboutDuplicate {
           onPress: () => openDetail(duplicate),
         },
         {
-          title: t('receipt.duplicate.saveAnyway'),
+          title: acceptTitle ?? t('receipt.duplicate.saveAnyway'),
           variant: 'secondary',
-          onPress: onSaveAnyway,
+          onPress: onAccept,
         },
       ],
       onCancel,

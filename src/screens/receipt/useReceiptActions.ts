@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useShowDialog} from '../../components/dialogs/DialogProvider';
@@ -24,6 +24,8 @@ export interface ReceiptActions {
   markRedeemed(receipt: Receipt): void;
   /** Shows the Undo toast. */
   markOpen(receipt: Receipt, redeemedAt: string): void;
+  /** Shows the Undo toast for a receipt that has just been redeemed. */
+  offerUndo(receipt: Receipt): void;
   confirmDeletion(receipt: Receipt): void;
 }
 
@@ -35,6 +37,20 @@ export function useReceiptActions(): ReceiptActions {
   const dispatch = useAppDispatch();
   const showDialog = useShowDialog();
 
+  const offerUndo = useCallback(
+    ({id, amountCents}: Receipt) =>
+      showToast({
+        message: t('receipt.markedRedeemed', {
+          amount: formatAmount(amountCents),
+        }),
+        action: {
+          title: t('common.undo'),
+          onPress: () => dispatch(reopenReceipt(id)),
+        },
+      }),
+    [dispatch, formatAmount, t],
+  );
+
   return useMemo(
     () => ({
       openDetail: ({id}) =>
@@ -45,17 +61,10 @@ export function useReceiptActions(): ReceiptActions {
         navigation.navigate('ReceiptForm', {
           origin: {kind: 'edit', receiptId: id},
         }),
-      markRedeemed({id, amountCents}) {
-        dispatch(redeemReceipt(id));
-        showToast({
-          message: t('receipt.markedRedeemed', {
-            amount: formatAmount(amountCents),
-          }),
-          action: {
-            title: t('common.undo'),
-            onPress: () => dispatch(reopenReceipt(id)),
-          },
-        });
+      offerUndo,
+      markRedeemed(receipt) {
+        dispatch(redeemReceipt(receipt.id));
+        offerUndo(receipt);
       },
       markOpen({id, amountCents}, redeemedAt) {
         dispatch(reopenReceipt(id));
@@ -84,6 +93,6 @@ export function useReceiptActions(): ReceiptActions {
           ],
         }),
     }),
-    [dispatch, formatAmount, navigation, showDialog, t],
+    [dispatch, formatAmount, navigation, offerUndo, showDialog, t],
   );
 }

@@ -1,13 +1,19 @@
 import {CODE_FORMATS, type CodeFormat} from '@bonparat/contract';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {AppInput} from '../../components/AppInput';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
 import {Field} from '../../components/Field';
-import {CODE_FORMAT_NAMES, createTypedCode} from '../../domain/codes';
+import {
+  CODE_FORMAT_NAMES,
+  createTypedCode,
+  getCodeFormatName,
+} from '../../domain/codes';
 import type {ReceiptCode} from '../../types/receipt';
+import {useCodeDrawing} from '../redeem/useCodeDrawing';
 import {CodePreview} from './CodePreview';
 
 interface CodeEditorProps {
@@ -27,6 +33,7 @@ export function CodeEditor({
   const [codeFormat, setCodeFormat] = useState(
     originalCode?.codeFormat ?? 'code128',
   );
+  const {drawing} = useCodeDrawing(receiptCode, useWindowDimensions());
 
   function handleChange(nextText: string, nextFormat: CodeFormat): void {
     setText(nextText);
@@ -51,12 +58,22 @@ export function CodeEditor({
         />
       </Field>
       {receiptCode !== null && (
-        <Field label={t('receiptForm.codeFormat')}>
+        <Field
+          label={t('receiptForm.codeFormat')}
+          hint={
+            drawing === null && error === undefined
+              ? t('receiptForm.codeTooWide')
+              : undefined
+          }>
           <ChipRow>
             {CODE_FORMATS.map(format => (
               <Chip
                 key={format}
-                title={CODE_FORMAT_NAMES[format]}
+                title={
+                  format === codeFormat
+                    ? getCodeFormatName(receiptCode)
+                    : CODE_FORMAT_NAMES[format]
+                }
                 role="radio"
                 isSelected={format === codeFormat}
                 onPress={() => handleChange(text, format)}

@@ -35,7 +35,7 @@ export function CodePreview({
         aria-label={t('redeem.codeImage', {
           format: getCodeFormatName(receiptCode),
         })}
-        style={[styles.paper, {width}]}>
+        style={[styles.background, {width}]}>
         <CodeImage
           symbol={symbol}
           width={symbol.kind === 'linear' ? '100%' : height}
@@ -47,7 +47,7 @@ export function CodePreview({
 }
 
 const styles = StyleSheet.create({
-  paper: {
+  background: {
     alignItems: 'center',
     paddingVertical: 6,
     borderRadius: 6,

@@ -16,10 +16,14 @@ import {useReceiptField} from './useReceiptField';
 const TILE_SIZE = 72;
 
 interface PhotoTileProps {
+  captureTarget: 'retake' | 'attachment';
   onRecognize(photoRef: string): void;
 }
 
-export function PhotoTile({onRecognize}: PhotoTileProps): ReactNode {
+export function PhotoTile({
+  captureTarget,
+  onRecognize,
+}: PhotoTileProps): ReactNode {
   const {t} = useTranslation();
   const colors = useColors();
   const navigation = useNavigation<RootNavigation>();
@@ -27,7 +31,7 @@ export function PhotoTile({onRecognize}: PhotoTileProps): ReactNode {
   const {value: photoRef, onChange} = useReceiptField('photoRef');
 
   const handleCapture = (): void =>
-    navigation.navigate('PhotoCapture', {target: 'openForm'});
+    navigation.navigate('PhotoCapture', {target: captureTarget});
 
   if (photoRef === null) {
     return (

@@ -5,6 +5,7 @@ import uuid from 'react-native-uuid';
 
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {SectionCard} from '../../components/SectionCard';
+import {hideToast} from '../../components/Toast';
 import {useAppSelector} from '../../state/hooks';
 import {selectReceiptById} from '../../state/selectors';
 import type {ReceiptFormOrigin, RootScreenProps} from '../../types/navigation';
@@ -20,7 +21,7 @@ import {SaveButtons} from './SaveButtons';
 import {StatusField} from './StatusField';
 import {StoreField} from './StoreField';
 import {useDuplicateCheck} from './useDuplicateCheck';
-import {useFormExits} from './useFormExits';
+import {useFormSubmission} from './useFormSubmission';
 import {useReceiptForm} from './useReceiptForm';
 import {useRecognition} from './useRecognition';
 
@@ -29,13 +30,13 @@ function resolveRecordId(origin: ReceiptFormOrigin): string {
   if (origin.kind === 'edit') {
     return origin.receiptId;
   }
-  return (origin.kind === 'photo' && origin.pendingPhotoId) || uuid.v4();
+  return origin.kind === 'photo' ? origin.pendingPhotoId : uuid.v4();
 }
 
 export function ReceiptFormScreen({
-  route,
+  route: {params},
 }: RootScreenProps<'ReceiptForm'>): ReactNode {
-  const {origin} = route.params;
+  const {origin, batch} = params;
   const [recordId] = useState(() => resolveRecordId(origin));
   const [isNoteFocused, setIsNoteFocused] = useState(false);
   const storedReceipt = useAppSelector(state =>
@@ -43,20 +44,29 @@ export function ReceiptFormScreen({
   );
   const source =
     origin.kind === 'edit' ? storedReceipt?.source ?? 'manual' : origin.kind;
-  const form = useReceiptForm(route.params, storedReceipt);
+  const form = useReceiptForm(params, storedReceipt);
   const checkDuplicate = useDuplicateCheck(
     recordId,
     form.formState.defaultValues?.receiptCode?.code,
   );
   const {attempt, recognizePhoto, cancelRecognition} = useRecognition(
     form,
-    origin,
+    params,
     checkDuplicate,
   );
-  const exits = useFormExits({form, origin, recordId, source, checkDuplicate});
+  const submission = useFormSubmission({
+    form,
+    params,
+    recordId,
+    source,
+    checkDuplicate,
+  });
   const photoRef = useWatch({control: form.control, name: 'photoRef'});
   const {isValid} = form.formState;
   const {trigger} = form;
+
+  // An Undo would change the receipt behind the draft.
+  useEffect(hideToast, []);
 
   // A stored code or date can be invalid, and must say why it disables Save.
   useEffect(() => {
@@ -79,9 +89,11 @@ export function ReceiptFormScreen({
         footer={
           <SaveButtons
             isDisabled={!isValid}
-            onSave={exits.saveAndClose}
+            onSave={submission.saveAndClose}
             onSaveAndScanNext={
-              origin.kind === 'scan' ? exits.saveAndScanNext : undefined
+              origin.kind === 'scan' || batch
+                ? submission.saveAndScanNext
+                : undefined
             }
           />
         }>
@@ -90,7 +102,7 @@ export function ReceiptFormScreen({
             outcome={attempt.status}
             onRetry={() => recognizePhoto(attempt.photoRef)}
             onRecognizeLater={
-              origin.kind === 'photo' ? exits.keepPhotoForLater : undefined
+              origin.kind === 'photo' ? submission.keepPhotoForLater : undefined
             }
           />
         )}
@@ -109,7 +121,10 @@ export function ReceiptFormScreen({
           <CodeField />
           <View style={styles.noteRow}>
             <NoteField onFocusChange={setIsNoteFocused} />
-            <PhotoTile onRecognize={recognizePhoto} />
+            <PhotoTile
+              captureTarget={origin.kind === 'photo' ? 'retake' : 'attachment'}
+              onRecognize={recognizePhoto}
+            />
           </View>
         </SectionCard>
       </ScrollScreen>

@@ -1,8 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppButton} from '../../components/AppButton';
+import {DoubleTapGuard} from '../../components/DoubleTapGuard';
 
 // The title wraps before the row does, because the keyboard leaves little height for a second row.
 const SCAN_NEXT_MIN_WIDTH = 140;
@@ -20,9 +22,11 @@ export function SaveButtons({
 }: SaveButtonsProps): ReactNode {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
+  const isFocused = useIsFocused();
 
+  // The store form and the crop screen return here from a button in the same position.
   return (
-    <View style={styles.row}>
+    <DoubleTapGuard contentKey={String(isFocused)} style={styles.row}>
       {onSaveAndScanNext && (
         <View
           style={[
@@ -44,7 +48,7 @@ export function SaveButtons({
           onPress={onSave}
         />
       </View>
-    </View>
+    </DoubleTapGuard>
   );
 }
 

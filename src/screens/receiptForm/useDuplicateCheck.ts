@@ -1,26 +1,25 @@
 import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {findDuplicateReceipt} from '../../domain/codes';
 import {useAppSelector} from '../../state/hooks';
 import {selectReceipts} from '../../state/selectors';
 import {useDuplicateWarning} from '../receipt/useDuplicateWarning';
 
-/** Calls `onAccept` at once if `code` is new, and otherwise after "Save anyway". */
-export type CheckDuplicate = (
-  code: string | null,
-  onAccept?: () => void,
-) => void;
+/** Calls `onSave` at once if `code` is new, and otherwise after "Save anyway". */
+export type CheckDuplicate = (code: string | null, onSave?: () => void) => void;
 
 /** Checks codes for the receipt with `receiptId`. An `acceptedCode` has been asked about already. */
 export function useDuplicateCheck(
   receiptId: string,
   acceptedCode: string | undefined,
 ): CheckDuplicate {
+  const {t} = useTranslation();
   const receipts = useAppSelector(selectReceipts);
   const warnAboutDuplicate = useDuplicateWarning();
   const acceptedCodeRef = useRef<string | null | undefined>(acceptedCode);
 
-  return (code, onAccept) => {
+  return (code, onSave) => {
     const needsCheck = code !== null && code !== acceptedCodeRef.current;
     const duplicate =
       needsCheck &&
@@ -29,12 +28,15 @@ export function useDuplicateCheck(
         code,
       );
     if (!duplicate) {
-      onAccept?.();
+      onSave?.();
       return;
     }
-    warnAboutDuplicate(duplicate, () => {
-      acceptedCodeRef.current = code;
-      onAccept?.();
+    warnAboutDuplicate(duplicate, {
+      acceptTitle: onSave ? undefined : t('receipt.duplicate.continueAnyway'),
+      onAccept() {
+        acceptedCodeRef.current = code;
+        onSave?.();
+      },
     });
   };
 }

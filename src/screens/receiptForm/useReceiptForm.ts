@@ -24,7 +24,12 @@ export type ReceiptForm = UseFormReturn<
 
 /** Holds the draft, takes in what other screens return, and releases a photo that the draft drops. */
 export function useReceiptForm(
-  {origin, createdStoreId, capturedPhotoRef}: RootStackParamList['ReceiptForm'],
+  {
+    origin,
+    batch,
+    createdStoreId,
+    capturedPhotoRef,
+  }: RootStackParamList['ReceiptForm'],
   editedReceipt: Receipt | null,
 ): ReceiptForm {
   const {language} = useFormatters();
@@ -40,7 +45,7 @@ export function useReceiptForm(
     }
     const prefill = {
       receiptCode: origin.kind === 'scan' ? origin.receiptCode : null,
-      storeId: origin.kind === 'scan' ? origin.batch?.storeId ?? null : null,
+      storeId: batch?.storeId ?? null,
       photoRef: origin.kind === 'photo' ? origin.photoRef : null,
       issuedAt: pendingPhoto?.createdAt ?? new Date().toISOString(),
     };

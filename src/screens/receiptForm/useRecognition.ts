@@ -1,19 +1,15 @@
 import type {RecognitionResult} from '@bonparat/contract';
 import {useEffect, useEffectEvent, useState} from 'react';
 
-import {AS_USER_INPUT} from '../../components/useFormField';
 import {useServices} from '../../context/ServicesContext';
-import {
-  findStoresByName,
-  getRecognizedValues,
-  isUncertain,
-} from '../../domain/recognizedValues';
+import {getRecognizedValues, isUncertain} from '../../domain/recognizedValues';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useAppSelector} from '../../state/hooks';
 import {selectStores} from '../../state/selectors';
-import type {ReceiptFormOrigin} from '../../types/navigation';
+import type {RootStackParamList} from '../../types/navigation';
 import {requestRecognition} from './requestRecognition';
 import type {CheckDuplicate} from './useDuplicateCheck';
+import {useFormFiller} from './useFormFiller';
 import type {ReceiptForm} from './useReceiptForm';
 
 export type RecognitionOutcome =
@@ -38,12 +34,16 @@ interface Recognition {
 /** Has the backend read a photo, and fills the form's empty fields with the result. */
 export function useRecognition(
   form: ReceiptForm,
-  origin: ReceiptFormOrigin,
+  {origin, capturedPhotoRef}: RootStackParamList['ReceiptForm'],
   checkDuplicate: CheckDuplicate,
 ): Recognition {
   const services = useServices();
   const {language} = useFormatters();
   const stores = useAppSelector(selectStores);
+  const filler = useFormFiller(
+    form,
+    origin.kind === 'edit' ? undefined : form.formState.defaultValues?.issuedAt,
+  );
   const [attempt, setAttempt] = useState<RecognitionAttempt | null>(
     origin.kind === 'photo'
       ? {photoRef: origin.photoRef, status: 'running'}
@@ -51,42 +51,38 @@ export function useRecognition(
   );
   const runningPhotoRef =
     attempt?.status === 'running' ? attempt.photoRef : null;
+  const retakenPhotoRef =
+    origin.kind === 'photo' ? capturedPhotoRef : undefined;
 
-  const applyResult = useEffectEvent(
+  function recognizePhoto(photoRef: string): void {
+    // Another photo can show another receipt.
+    if (photoRef !== attempt?.photoRef) {
+      filler.clearFilledFields();
+    }
+    setAttempt({photoRef, status: 'running'});
+  }
+
+  const handleRetake = useEffectEvent(recognizePhoto);
+
+  const handleResult = useEffectEvent(
     (photoRef: string, result: RecognitionResult) => {
-      const matchingStores = findStoresByName(stores, result.storeName ?? '');
-      const values = {
-        ...getRecognizedValues(result, language, new Date()),
-        storeId: matchingStores.length === 1 ? matchingStores[0].id : undefined,
-      };
-      for (const name of [
-        'amount',
-        'itemCount',
-        'receiptCode',
-        'storeId',
-      ] as const) {
-        const value = values[name];
-        if (value !== undefined && !form.getValues(name)) {
-          form.setValue(name, value, AS_USER_INPUT);
-        }
-      }
-      // The date of a new receipt counts as empty while it is still the default.
-      const isDateDefault =
-        origin.kind !== 'edit' &&
-        form.getValues('issuedAt') === form.formState.defaultValues?.issuedAt;
-      if (values.issuedAt !== undefined && isDateDefault) {
-        form.setValue('issuedAt', values.issuedAt, AS_USER_INPUT);
-      }
+      const values = getRecognizedValues(result, stores, language, new Date());
+      filler.fillEmptyFields(values);
+      const formValues = form.getValues();
       setAttempt({
         photoRef,
-        status: isUncertain(result.confidence, values)
-          ? 'uncertain'
-          : 'recognized',
+        status: isUncertain(result, formValues) ? 'uncertain' : 'recognized',
         storeName: result.storeName,
       });
-      checkDuplicate(form.getValues('receiptCode')?.code ?? null);
+      checkDuplicate(formValues.receiptCode?.code ?? null);
     },
   );
+
+  useEffect(() => {
+    if (retakenPhotoRef !== undefined) {
+      handleRetake(retakenPhotoRef);
+    }
+  }, [retakenPhotoRef]);
 
   useEffect(() => {
     if (runningPhotoRef === null) {
@@ -101,7 +97,7 @@ export function useRecognition(
         if (response === 'offline' || response === 'failed') {
           setAttempt({photoRef: runningPhotoRef, status: response});
         } else {
-          applyResult(runningPhotoRef, response);
+          handleResult(runningPhotoRef, response);
         }
       },
     );
@@ -110,7 +106,7 @@ export function useRecognition(
 
   return {
     attempt,
-    recognizePhoto: photoRef => setAttempt({photoRef, status: 'running'}),
+    recognizePhoto,
     cancelRecognition: () =>
       setAttempt(attempt && {photoRef: attempt.photoRef, status: 'cancelled'}),
   };

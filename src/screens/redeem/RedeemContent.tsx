@@ -63,7 +63,9 @@ export function RedeemContent({
           })}
           style={[
             styles.code,
-            drawing.layout.width > drawing.layout.height && styles.uprightBars,
+            drawing.symbol.kind === 'linear' &&
+              !drawing.layout.isRotated &&
+              styles.uprightBars,
           ]}>
           <CodeImage symbol={drawing.symbol} {...drawing.layout} />
         </View>

@@ -19,7 +19,7 @@ import {StepProgress} from './StepProgress';
 import {useMaxBrightness} from './useMaxBrightness';
 import {useRedeemSteps} from './useRedeemSteps';
 
-const ESTIMATED_BARS_HEIGHT = 140;
+const ESTIMATED_TOOLBARS_HEIGHT = 140;
 const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 export function RedeemScreen({
@@ -34,7 +34,7 @@ export function RedeemScreen({
   const isCompact = safeHeight < MIN_FULL_LAYOUT_HEIGHT;
   const [viewport, handleLayout] = useLayoutSize({
     width,
-    height: safeHeight - ESTIMATED_BARS_HEIGHT,
+    height: safeHeight - ESTIMATED_TOOLBARS_HEIGHT,
   });
   const steps = useRedeemSteps(receiptIds);
   const receipt = useAppSelector(state =>

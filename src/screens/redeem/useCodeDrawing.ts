@@ -20,7 +20,9 @@ export function useCodeDrawing(
   bounds: Size,
 ): CodeDrawing {
   const {scale: pixelRatio} = useWindowDimensions();
-  const [isRotationToggled, setIsRotationToggled] = useState(false);
+  const [isRotationRequested, setIsRotationRequested] = useState<
+    boolean | null
+  >(null);
   const [isSmaller, setIsSmaller] = useState(false);
   const symbol = useMemo(
     () => receiptCode && encodeSymbol(receiptCode),
@@ -31,14 +33,14 @@ export function useCodeDrawing(
     computeCodeLayout(symbol, {
       bounds,
       pixelRatio,
-      isRotationToggled,
+      isRotationRequested,
       isSmaller,
     });
 
   return {
     drawing: symbol && layout && {symbol, layout},
     isSmaller,
-    toggleRotation: () => setIsRotationToggled(!isRotationToggled),
+    toggleRotation: () => setIsRotationRequested(!layout?.isRotated),
     toggleSize: () => setIsSmaller(!isSmaller),
   };
 }

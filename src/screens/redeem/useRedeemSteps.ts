@@ -1,14 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
+import {DOUBLE_TAP_INTERVAL_MS} from '../../components/DoubleTapGuard';
 import {useServices} from '../../context/ServicesContext';
 import {useAppDispatch} from '../../state/hooks';
 import {redeemReceipt, reopenReceipt} from '../../state/receiptThunks';
 import type {Receipt} from '../../types/receipt';
 import {useReceiptActions} from '../receipt/useReceiptActions';
-
-// No till scans a code this quickly, so a second tap within this time is a double tap.
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export interface RedeemSteps {
   index: number;
@@ -24,11 +22,26 @@ export function useRedeemSteps(receiptIds: string[]): RedeemSteps {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {haptics} = useServices();
-  const {markRedeemed} = useReceiptActions();
+  const {offerUndo} = useReceiptActions();
   const [index, setIndex] = useState(0);
   const [lastRedeemed, setLastRedeemed] = useState<Receipt | null>(null);
   const lastTapTimeRef = useRef(0);
   const isLast = index === receiptIds.length - 1;
+
+  // A toast could cover the next code, so it waits until the screen closes.
+  useEffect(() => {
+    if (lastRedeemed !== null) {
+      return navigation.addListener('beforeRemove', () =>
+        offerUndo(lastRedeemed),
+      );
+    }
+  }, [lastRedeemed, navigation, offerUndo]);
+
+  function isDoubleTap(): boolean {
+    return (
+      Math.abs(Date.now() - lastTapTimeRef.current) < DOUBLE_TAP_INTERVAL_MS
+    );
+  }
 
   function advanceStep(): void {
     if (!isLast) {
@@ -41,25 +54,27 @@ export function useRedeemSteps(receiptIds: string[]): RedeemSteps {
   return {
     index,
     lastRedeemed,
-    skipReceipt: advanceStep,
+    skipReceipt() {
+      if (!isDoubleTap()) {
+        advanceStep();
+      }
+    },
     redeemAndAdvance(receipt) {
-      if (
-        Math.abs(Date.now() - lastTapTimeRef.current) < DOUBLE_TAP_INTERVAL_MS
-      ) {
+      if (isDoubleTap()) {
         return;
       }
       lastTapTimeRef.current = Date.now();
       haptics.signalSuccess();
-      // A toast could cover the next code, so only the last receipt gets one.
+      dispatch(redeemReceipt(receipt.id));
+      advanceStep();
       if (isLast) {
-        markRedeemed(receipt);
+        offerUndo(receipt);
       } else {
-        dispatch(redeemReceipt(receipt.id));
         setLastRedeemed(receipt);
       }
-      advanceStep();
     },
     undoRedemption({id}) {
+      lastTapTimeRef.current = Date.now();
       dispatch(reopenReceipt(id));
       setIndex(receiptIds.indexOf(id));
       setLastRedeemed(null);

@@ -21,11 +21,6 @@ export function ReminderOfferCard(): ReactNode {
     dispatch(reminderSettingsChanged({isOfferDismissed: true}));
   }
 
-  function handleAccept(): void {
-    navigation.navigate('Reminders');
-    handleDismiss();
-  }
-
   if (!isVisible) {
     return null;
   }
@@ -40,7 +35,7 @@ export function ReminderOfferCard(): ReactNode {
         <Chip
           title={t('reminders.offer.accept')}
           variant="action"
-          onPress={handleAccept}
+          onPress={() => navigation.navigate('Reminders')}
         />
         <Chip title={t('reminders.offer.dismiss')} onPress={handleDismiss} />
       </ChipRow>

@@ -23,11 +23,16 @@ export function useExport(): ExportFlow {
     state,
     async startExport() {
       setState({step: 'preparing'});
-      try {
-        const report = await dispatch(exportWallet(createSignal()));
-        setState(report ? {step: 'saved', report} : {step: 'idle'});
-      } catch {
-        setState({step: 'failed'});
+      const signal = createSignal();
+      const nextState = await dispatch(exportWallet(signal)).then<
+        ExportState,
+        ExportState
+      >(
+        report => (report ? {step: 'saved', report} : {step: 'idle'}),
+        () => ({step: 'failed'}),
+      );
+      if (!signal.aborted) {
+        setState(nextState);
       }
     },
     cancelExport() {

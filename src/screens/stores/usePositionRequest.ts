@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 import {useServices} from '../../context/ServicesContext';
 import type {LocationService} from '../../services/LocationService';
@@ -33,11 +33,7 @@ export function usePositionRequest(
 ): PositionRequest {
   const {appState, location} = useServices();
   const [status, setStatus] = useState<PositionStatus>(initialStatus);
-  const onPositionRef = useRef(onPosition);
-
-  useEffect(() => {
-    onPositionRef.current = onPosition;
-  });
+  const handlePosition = useEffectEvent(onPosition);
 
   useEffect(() => {
     if (status !== 'locating') {
@@ -52,7 +48,7 @@ export function usePositionRequest(
         setStatus(result);
       } else {
         setStatus('idle');
-        onPositionRef.current(result);
+        handlePosition(result);
       }
     });
     return () => {

@@ -31,7 +31,7 @@ export function PendingPhotoRow({
 
   function handleRecognize(): void {
     navigation.navigate('ReceiptForm', {
-      origin: {kind: 'photo', photoRef, pendingPhotoId: id},
+      origin: {kind: 'photo', photoRef, pendingPhotoId: id, isNewPhoto: false},
     });
   }
 

@@ -12,7 +12,7 @@ interface ReconcileRequest {
   loadPlan(existingTriggers: ReminderTrigger[]): Promise<ReminderPlan | null>;
   deliveredId?: string;
   /** Also removes the reminders that are displayed, or due and not yet delivered. */
-  isWalletReplaced?: boolean;
+  isWalletDeleted?: boolean;
 }
 
 // The app and the delivery handler run in one JavaScript runtime, and share this queue.
@@ -21,7 +21,7 @@ const enqueueTask = createSerialQueue();
 /** Brings the OS's triggers in line with a plan. Requests run one at a time, in order. */
 export function reconcileReminders(
   notifications: NotificationService,
-  {loadPlan, deliveredId, isWalletReplaced = false}: ReconcileRequest,
+  {loadPlan, deliveredId, isWalletDeleted = false}: ReconcileRequest,
 ): Promise<void> {
   return enqueueTask(async () => {
     const existingTriggers = await notifications.getTriggers();
@@ -32,7 +32,7 @@ export function reconcileReminders(
     await notifications.createChannel(getChannelName(plan.content.language));
 
     const inexactTriggers =
-      notifications.hasInexactAlarms && !isWalletReplaced
+      notifications.hasInexactAlarms && !isWalletDeleted
         ? existingTriggers
         : [];
     const {triggersToCreate, idsToCancel} = getTriggerChanges(
@@ -47,7 +47,7 @@ export function reconcileReminders(
       }
     } finally {
       await notifications.cancelTriggers(idsToCancel);
-      if (isWalletReplaced) {
+      if (isWalletDeleted) {
         await notifications.cancelDisplayedNotifications();
       }
     }

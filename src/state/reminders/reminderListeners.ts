@@ -3,6 +3,7 @@ import {shallowEqual} from 'react-redux';
 
 import {getActiveWeekdays} from '../../domain/reminderSchedule';
 import {getTriggerId} from '../../domain/reminderTriggers';
+import {hasRecords} from '../../domain/wallet';
 import {
   appActivated,
   appDeactivated,
@@ -65,7 +66,8 @@ export function startReminderListeners(startListening: StartListening): void {
       try {
         await reconcileReminders(notifications, {
           loadPlan: async () => getPlanFromWallet(getState(), locale),
-          isWalletReplaced: walletReplaced.match(action),
+          isWalletDeleted:
+            walletReplaced.match(action) && !hasRecords(action.payload),
         });
         dispatch(schedulingSucceeded());
         dispatch(recordScheduledIds);

@@ -34,6 +34,18 @@ describe('receipts', () => {
     expect(counts).toMatchObject({newReceipts: 1, updatedReceipts: 0});
   });
 
+  it('returns one to the store that was deleted after the export', () => {
+    const store = buildStore();
+    const exported = {...existing, storeId: store.id};
+
+    const {wallet} = mergeSections(
+      {receipts: [existing]},
+      {receipts: [exported], stores: [store]},
+    );
+
+    expect(wallet.receipts).toEqual([exported]);
+  });
+
   it('replaces one that the file updated later', () => {
     const changed = {...existing, amountCents: 100, updatedAt: LATER};
 

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {buildReceipt, buildStore, NOW} from '../../support/builders';
 import {enterText, pressButton, pressControl} from '../../support/interactions';
-import {emitFrames, scanCode} from '../../support/receiptFlows';
+import {capturePhoto, emitFrames, scanCode} from '../../support/receiptFlows';
 import {advanceTime, getStoredWallet, renderApp} from '../../support/renderApp';
 
 const QR_READ = {format: 'qr', rawValue: 'BON-0042'};
@@ -70,6 +70,15 @@ it('focuses the amount with the decimal keypad after a scan', async () => {
     autoFocus: true,
     inputMode: 'decimal',
   });
+});
+
+it('asks before a scanned code is discarded', async () => {
+  await renderScanner();
+  await emitFrames([QR_READ]);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
 describe('a code that is already in the wallet', () => {
@@ -142,6 +151,26 @@ describe('"Save and scan next"', () => {
     await emitFrames([EAN8_READ]);
 
     expect(screen.getByRole('radio', {name: 'REWE'})).toBeChecked();
+  });
+
+  it('continues through a receipt that is entered manually', async () => {
+    await saveFirstReceipt();
+
+    await pressButton('Enter manually');
+    await enterText('Amount', '1');
+    await pressButton('Save and scan next');
+
+    expect(screen.getByText('2 receipts saved · €4.25')).toBeOnTheScreen();
+  });
+
+  it('continues through a receipt that is photographed', async () => {
+    await saveFirstReceipt();
+
+    await pressButton('Photo');
+    await capturePhoto();
+    await pressButton('Save and scan next');
+
+    expect(screen.getByText('2 receipts saved · €4.50')).toBeOnTheScreen();
   });
 
   it('shows the running count and sum', async () => {

@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildReceipt} from '../../support/builders';
-import {pressButton} from '../../support/interactions';
+import {pressButton, pressImmediately} from '../../support/interactions';
 import {openReceiptDetail} from '../../support/receiptFlows';
-import {renderApp} from '../../support/renderApp';
+import {advanceTime, renderApp} from '../../support/renderApp';
 
 async function renderDetail(receiptOverrides, appSettings) {
   await renderApp({receipts: [buildReceipt(receiptOverrides)], appSettings});
@@ -45,6 +45,7 @@ it('returns to the Wallet after deleting', async () => {
   await renderDetail();
 
   await pressButton('Delete');
+  await advanceTime(1000);
   fireEvent.press(screen.getAllByRole('button', {name: 'Delete'}).at(-1));
 
   expect(await screen.findByText('No receipts yet')).toBeOnTheScreen();
@@ -66,4 +67,13 @@ it('shows a placeholder for a missing photo file', async () => {
   expect(
     screen.getByRole('img', {name: 'Photo not on this phone'}),
   ).toBeOnTheScreen();
+});
+
+it('does not reopen the receipt on a double tap on "Mark redeemed"', async () => {
+  await renderDetail();
+
+  await pressButton('Mark redeemed');
+  await pressImmediately('Reopen');
+
+  expect(screen.getByText('Redeemed on')).toBeOnTheScreen();
 });

@@ -48,6 +48,7 @@ it('stores the optional fields as null', async () => {
 
 it('adds one receipt on a double tap on Save', async () => {
   const services = await renderFormWithAmount();
+  await advanceTime(1000);
   const saveButton = screen.getByRole('button', {name: 'Save'});
 
   fireEvent.press(saveButton);
@@ -96,6 +97,14 @@ it('previews a typed code', async () => {
   await enterText('Code', '70441829');
 
   expect(screen.getByRole('img', {name: 'Code 128 code'})).toBeOnTheScreen();
+});
+
+it('warns about a typed code that is too long for the screen', async () => {
+  await renderFormWithAmount();
+
+  await enterText('Code', 'A'.repeat(400));
+
+  expect(screen.getByText(/too long for your screen/)).toBeOnTheScreen();
 });
 
 it('offers the count of single-use containers that fits the amount', async () => {

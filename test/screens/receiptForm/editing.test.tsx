@@ -51,11 +51,11 @@ it('keeps a GS1 code with an inner separator through save, restart and edit', as
   await restartApp(services);
   await chooseFromRowMenu('Edit');
   await pressButton('Edit code');
-  await enterText('Note', 'Edited');
+  await enterText('Code', '10AB\u001d21CE');
   await pressButton('Save');
 
   expect(getStoredWallet(services).receipts).toMatchObject([
-    {code: '10AB\u001d21CD', hasLeadingFnc1: true, note: 'Edited'},
+    {code: '10AB\u001d21CE', hasLeadingFnc1: true},
   ]);
 });
 

@@ -39,6 +39,17 @@ it('keeps the photo of a saved receipt', async () => {
   ]);
 });
 
+it('keeps a new photo as a pending one when the app is killed on the form', async () => {
+  const services = await renderApp();
+  await photographReceipt();
+
+  await restartApp(services);
+
+  expect(await services.photoFiles.listPhotoRefs()).toEqual([
+    getStoredWallet(services).pendingPhotos[0].photoRef,
+  ]);
+});
+
 it('deletes the photo of a discarded form', async () => {
   const {photoFiles} = await renderApp();
   await photographReceipt();

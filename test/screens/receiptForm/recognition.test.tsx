@@ -198,5 +198,59 @@ it('never changes the date of a saved receipt', async () => {
   await pressButton('Photo options');
   await pressButton(/^Fill empty fields/);
 
+  expect(screen.getByText('Please check the details')).toBeOnTheScreen();
   expect(screen.getByText('08.01.2027, 17:42')).toBeOnTheScreen();
+});
+
+describe('a retaken photo', () => {
+  async function retakePhoto({recognition}, overrides) {
+    recognition.recognizePhoto.mockResolvedValue(
+      buildRecognitionResult(overrides),
+    );
+    await pressButton('Photo options');
+    await pressButton('Replace photo');
+    await capturePhoto();
+  }
+
+  it('replaces what was read from the first one', async () => {
+    const services = await photographWithResult({
+      amountCents: 125,
+      code: '70441829',
+      codeFormat: 'code128',
+    });
+
+    await retakePhoto(services, {
+      amountCents: 740,
+      issuedAt: '2026-05-16T21:17:00',
+    });
+    await pressButton('Save');
+
+    expect(getStoredWallet(services).receipts).toMatchObject([
+      {amountCents: 740, issuedAt: '2026-05-16T19:17:00.000Z', code: null},
+    ]);
+  });
+
+  it('keeps what the shopper has typed', async () => {
+    const services = await photographWithResult({amountCents: 125});
+    await enterText('Amount', '9.99');
+
+    await retakePhoto(services, {amountCents: 740});
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('9.99');
+  });
+
+  it('can be kept for later in place of the first one', async () => {
+    const services = await photographWithResult({
+      amountCents: null,
+      issuedAt: null,
+    });
+    const [firstPhotoRef] = await services.photoFiles.listPhotoRefs();
+
+    await retakePhoto(services, {amountCents: null, issuedAt: null});
+    await pressButton('Recognize later');
+
+    expect(await services.photoFiles.listPhotoRefs()).toEqual([
+      expect.not.stringContaining(firstPhotoRef),
+    ]);
+  });
 });

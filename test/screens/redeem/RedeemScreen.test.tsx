@@ -116,8 +116,8 @@ describe('the receipts of a store', () => {
     const services = await renderRedeemView({receipts});
 
     await pressButton('Mark as redeemed');
-    await pressButton('Skip');
     await advanceTime(1000);
+    await pressButton('Skip');
     await pressButton('Mark as redeemed');
 
     expect(getRedeemedAmounts(services)).toEqual([100, 300]);
@@ -139,6 +139,16 @@ describe('the receipts of a store', () => {
     await pressButton('Undo');
 
     expect(screen.getByText('Receipt 1 of 3')).toBeOnTheScreen();
+    expect(getRedeemedAmounts(services)).toEqual([]);
+  });
+
+  it('offer Undo for the last redeemed one after an early Close', async () => {
+    const services = await renderRedeemView({receipts});
+    await pressButton('Mark as redeemed');
+
+    await pressButton('Close');
+    await pressButton('Undo');
+
     expect(getRedeemedAmounts(services)).toEqual([]);
   });
 

@@ -69,7 +69,7 @@ it('offers the prompt on an iPhone that was restored with reminders on', async (
 });
 
 describe('a failure to schedule', () => {
-  const title = "Couldn't update your reminders";
+  const title = 'Couldn’t update your reminders';
 
   async function renderFailure() {
     const {notifications} = await renderReminders();

@@ -141,6 +141,6 @@ describe('the test reminder', () => {
 
     await pressButton('Send a test reminder');
 
-    expect(screen.getByText(/^Couldn't send/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t send/)).toBeOnTheScreen();
   });
 });

@@ -79,14 +79,14 @@ describe('Delete all data', () => {
     stores: [buildStore()],
   };
 
-  async function openQuestion() {
+  async function openDeleteDialog() {
     const services = await renderSettings(wallet);
     await pressButton('Delete all data');
     return services;
   }
 
   it('asks with the counts and the open balance', async () => {
-    await openQuestion();
+    await openDeleteDialog();
 
     expect(
       screen.getByText(
@@ -96,7 +96,7 @@ describe('Delete all data', () => {
   });
 
   it('deletes nothing on Cancel', async () => {
-    const services = await openQuestion();
+    const services = await openDeleteDialog();
 
     await pressButton('Cancel');
 
@@ -104,7 +104,7 @@ describe('Delete all data', () => {
   });
 
   it('offers to export first', async () => {
-    await openQuestion();
+    await openDeleteDialog();
 
     await pressButton('Export first');
 
@@ -112,7 +112,7 @@ describe('Delete all data', () => {
   });
 
   it('leaves an empty wallet after a restart', async () => {
-    const services = await openQuestion();
+    const services = await openDeleteDialog();
 
     await pressButton('Delete everything');
     await restartApp(services);
@@ -131,7 +131,7 @@ describe('Delete all data', () => {
   });
 
   it('says so if something could not be deleted', async () => {
-    const services = await openQuestion();
+    const services = await openDeleteDialog();
     injectFailure(services.snapshot, 'deleteSnapshot');
 
     await pressButton('Delete everything');

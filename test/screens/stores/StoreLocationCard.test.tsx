@@ -32,7 +32,7 @@ it('opens the map from the mini map', async () => {
 
   await pressButton('Show map');
 
-  expect(screen.getByText('Way to the store')).toBeOnTheScreen();
+  expect(screen.getByText('Directions')).toBeOnTheScreen();
 });
 
 it('offers Navigate without a mini map for a store with only an address', async () => {

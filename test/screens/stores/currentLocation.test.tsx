@@ -54,7 +54,7 @@ it('says when no position arrives', async () => {
 
   await pressButton('Use my current location');
 
-  expect(screen.getByText('Position not found')).toBeOnTheScreen();
+  expect(screen.getByText('Location not found')).toBeOnTheScreen();
 });
 
 it('ignores a position that arrives after Cancel', async () => {

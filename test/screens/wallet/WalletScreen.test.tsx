@@ -4,6 +4,7 @@ import {buildReceipt, buildStore, NOW} from '../../support/builders';
 import {
   getBalance,
   pressButton,
+  pressImmediately,
   setAppActive,
 } from '../../support/interactions';
 import {
@@ -134,6 +135,15 @@ describe('marking a receipt as redeemed', () => {
 });
 
 describe('deleting a receipt', () => {
+  it('is not confirmed by a double tap', async () => {
+    const services = await renderApp({receipts: [buildReceipt()]});
+    await chooseFromRowMenu('Delete');
+
+    await pressImmediately('Delete');
+
+    expect(getStoredWallet(services).receipts).toHaveLength(1);
+  });
+
   it.each([
     ['Delete', 0],
     ['Cancel', 1],

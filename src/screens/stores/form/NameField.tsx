@@ -10,7 +10,7 @@ import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {Field} from '../../../components/Field';
 import {StoreAvatar} from '../../../components/StoreAvatar';
-import {suggestChains} from '../../../domain/chainSuggestions';
+import {findChainColor, suggestChains} from '../../../domain/chainSuggestions';
 import type {StoreFormValues} from '../../../domain/storeForm';
 import {useAppSelector} from '../../../state/hooks';
 import {TOUCH_TARGET} from '../../../theme/metrics';
@@ -23,7 +23,8 @@ interface NameFieldProps {
 
 export function NameField({autoFocus}: NameFieldProps): ReactNode {
   const {t} = useTranslation();
-  const {setValue} = useFormContext<StoreFormValues>();
+  const {formState, getFieldState, setValue} =
+    useFormContext<StoreFormValues>();
   const {value: name, error, onChange} = useStoreField('name');
   const colorHex = useDraftColorHex();
   const country = useAppSelector(state => state.appSettings.country);
@@ -33,6 +34,11 @@ export function NameField({autoFocus}: NameFieldProps): ReactNode {
   function handleChangeText(text: string): void {
     setIsTyped(true);
     onChange(text);
+    const chainColor = findChainColor(text);
+    const isNewStore = formState.defaultValues?.name === '';
+    if (chainColor && isNewStore && !getFieldState('color').isDirty) {
+      setValue('color', chainColor);
+    }
   }
 
   function handleSelectChain(chain: Chain): void {

@@ -6,64 +6,68 @@ import {useWalletFullDialog} from '../../components/dialogs/useWalletFullDialog'
 import {showToast} from '../../components/Toast';
 import type {ReceiptFormResult} from '../../domain/receiptForm';
 import {useAppDispatch} from '../../state/hooks';
+import {pendingPhotoDeleted} from '../../state/pendingPhotosSlice';
 import {savePendingPhoto} from '../../state/photoThunks';
 import {saveReceipt} from '../../state/receiptThunks';
-import type {ReceiptFormOrigin, RootNavigation} from '../../types/navigation';
+import type {RootNavigation, RootStackParamList} from '../../types/navigation';
 import type {ReceiptSource} from '../../types/receipt';
 import type {CheckDuplicate} from './useDuplicateCheck';
 import type {ReceiptForm} from './useReceiptForm';
 
-interface FormExitOptions {
+interface FormSubmissionOptions {
   form: ReceiptForm;
-  origin: ReceiptFormOrigin;
+  params: RootStackParamList['ReceiptForm'];
   recordId: string;
   source: ReceiptSource;
   checkDuplicate: CheckDuplicate;
 }
 
-interface FormExits {
+interface FormSubmission {
   saveAndClose(): void;
   saveAndScanNext(): void;
   keepPhotoForLater(): void;
 }
 
-/** Every way out of the receipt form. Any other way asks before it discards the draft. */
-export function useFormExits({
+/** The actions that save the form and close it. Closing it in any other way asks first. */
+export function useFormSubmission({
   form,
-  origin,
+  params: {origin, batch},
   recordId,
   source,
   checkDuplicate,
-}: FormExitOptions): FormExits {
+}: FormSubmissionOptions): FormSubmission {
   const {t} = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
   const showWalletFullDialog = useWalletFullDialog();
-  const {isDirty} = form.formState;
-  const hasUnsavedPhoto =
-    origin.kind === 'photo' && origin.pendingPhotoId === undefined;
+  const {isDirty, dirtyFields} = form.formState;
+  const isNewPhoto = origin.kind === 'photo' && origin.isNewPhoto;
   const {disableGuard, confirmDiscard} = useDiscardGuard(
-    isDirty || hasUnsavedPhoto,
+    isDirty || isNewPhoto || origin.kind === 'scan',
+    () => {
+      if (isNewPhoto) {
+        dispatch(pendingPhotoDeleted(recordId));
+      }
+    },
   );
 
-  function leaveIfSaved(isSaved: boolean, leaveForm: () => void): void {
+  function closeIfSaved(isSaved: boolean, closeForm: () => void): void {
     if (!isSaved) {
       showWalletFullDialog();
     } else if (navigation.isFocused()) {
       disableGuard();
-      leaveForm();
+      closeForm();
     }
   }
 
   function createSaveHandler(
-    leaveForm: (result: ReceiptFormResult) => void,
+    closeForm: (result: ReceiptFormResult) => void,
   ): () => void {
     return form.handleSubmit(result =>
-      checkDuplicate(result.code, () =>
-        leaveIfSaved(dispatch(saveReceipt({...result, source}, recordId)), () =>
-          leaveForm(result),
-        ),
-      ),
+      checkDuplicate(result.code, () => {
+        const isSaved = dispatch(saveReceipt({...result, source}, recordId));
+        closeIfSaved(isSaved, () => closeForm(result));
+      }),
     );
   }
 
@@ -72,7 +76,6 @@ export function useFormExits({
   }
 
   function openScanner({storeId, amountCents}: ReceiptFormResult): void {
-    const batch = origin.kind === 'scan' ? origin.batch : undefined;
     navigation.popTo('Scanner', {
       batch: {
         storeId,
@@ -85,7 +88,7 @@ export function useFormExits({
   function savePhotoOnly(): void {
     const photoRef = form.getValues('photoRef');
     if (photoRef !== null) {
-      leaveIfSaved(dispatch(savePendingPhoto(photoRef, recordId)), () => {
+      closeIfSaved(dispatch(savePendingPhoto(photoRef, recordId)), () => {
         openWallet();
         showToast({message: t('receiptForm.recognition.savedForLater')});
       });
@@ -97,7 +100,15 @@ export function useFormExits({
       origin.kind === 'edit' ? () => navigation.goBack() : openWallet,
     ),
     saveAndScanNext: createSaveHandler(openScanner),
-    keepPhotoForLater: () =>
-      isDirty ? confirmDiscard(savePhotoOnly) : savePhotoOnly(),
+    keepPhotoForLater() {
+      const hasOtherChanges = Object.keys(dirtyFields).some(
+        name => name !== 'photoRef',
+      );
+      if (hasOtherChanges) {
+        confirmDiscard(savePhotoOnly);
+      } else {
+        savePhotoOnly();
+      }
+    },
   };
 }
