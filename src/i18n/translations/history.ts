@@ -26,7 +26,7 @@ const en = {
     title: 'Nothing redeemed yet',
     message:
       'Mark a receipt as redeemed at the till, and see here what your bottles have brought in.',
-    openWallet: 'Go to wallet',
+    openWallet: 'Go to Wallet',
   },
   emptyFilter: {
     title: 'Nothing redeemed here yet',

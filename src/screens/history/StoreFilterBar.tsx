@@ -54,37 +54,39 @@ export function StoreFilterBar({
   return (
     <ScrollView
       ref={scrollViewRef}
-      role="radiogroup"
-      aria-label={t('history.filter.label')}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.content}>
-      {options.map(({value, title, colorHex}) => (
-        <View
-          key={String(value)}
-          onLayout={({nativeEvent}) =>
-            chipOffsets.current.set(value, nativeEvent.layout.x)
-          }
-          style={styles.cell}>
-          <Chip
-            role="radio"
-            variant="onPage"
-            title={title}
-            icon={value === filter && colorHex ? 'check' : undefined}
-            dotColorHex={colorHex}
-            isSelected={value === filter}
-            onPress={() => onChange(value)}
-          />
-        </View>
-      ))}
+      style={styles.bar}>
+      <View
+        role="radiogroup"
+        aria-label={t('history.filter.label')}
+        style={styles.chips}>
+        {options.map(({value, title, colorHex}) => (
+          <View
+            key={String(value)}
+            onLayout={({nativeEvent}) =>
+              chipOffsets.current.set(value, nativeEvent.layout.x)
+            }
+            style={styles.cell}>
+            <Chip
+              role="radio"
+              variant="onPage"
+              title={title}
+              icon={value === filter && colorHex ? 'check' : undefined}
+              dotColorHex={colorHex}
+              isSelected={value === filter}
+              onPress={() => onChange(value)}
+            />
+          </View>
+        ))}
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {marginTop: 6, marginBottom: -6},
-  content: {gap: 8, paddingHorizontal: CARD_MARGIN},
+  chips: {flexDirection: 'row', gap: 8, paddingHorizontal: CARD_MARGIN},
   // A chip's hitSlop ends at its parent's bounds.
   cell: {paddingVertical: 6},
 });

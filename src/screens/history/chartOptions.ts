@@ -4,7 +4,7 @@ import type {Colors} from '../../theme/colors';
 import {TEXT_STYLES} from '../../theme/typography';
 
 const AXIS_HEIGHT = 24;
-const UNSELECTED_BAR_OPACITY = 0.45;
+const UNSELECTED_BAR_OPACITY = 0.55;
 const SLICE_GAP_DEGREES = 2.5;
 const MIN_SLICE_DEGREES = 3;
 

@@ -26,7 +26,7 @@ describe('without redeemed receipts', () => {
   it('leads to the Wallet', async () => {
     await renderHistory({});
 
-    await pressButton('Go to wallet');
+    await pressButton('Go to Wallet');
 
     expect(getBalance()).toBeOnTheScreen();
   });

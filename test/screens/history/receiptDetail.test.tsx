@@ -20,6 +20,8 @@ async function openDatePicker(receiptOverrides) {
 async function deleteReceipt(amount) {
   await openReceiptDetail(amount);
   await pressButton('Delete');
+  // A dialog ignores a tap that follows at once, as the second half of a double tap.
+  await advanceTime(1000);
   await userEvent.press(screen.getAllByRole('button', {name: 'Delete'}).at(-1));
   await advanceTime();
 }
