@@ -47,6 +47,11 @@
         height: 100%;
         overflow: hidden;
       }
+      /* A phone keeps a covered screen's layout. Without one, a list mounts all its rows. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #loading {
         margin: auto;
         padding: 24px;

@@ -22,17 +22,22 @@ export async function createScenarioEntries(
 ): Promise<Record<string, string>> {
   const createRecords = SCENARIOS[name];
   if (!createRecords) {
+    const knownNames = Object.keys(SCENARIOS).join(', ');
     throw new RangeError(
-      `scenario must be one of ${Object.keys(SCENARIOS).join(
-        ', ',
-      )}, received ${name}`,
+      `scenario must be one of ${knownNames}, received ${name}`,
     );
   }
   const photo = await imageStandIn.normalizeImage(SAMPLE_PHOTO_URIS.QR);
   return {
-    [STORAGE_DIRECTORY + STORAGE_KEY]: serializeWallet(
-      createRecords(new Date()),
-    ),
+    [STORAGE_DIRECTORY + STORAGE_KEY]: serializeWallet({
+      ...createRecords(new Date()),
+      reminderSettings: {
+        enabled: true,
+        weekdays: [1, 5],
+        time: '17:30',
+        isOfferDismissed: true,
+      },
+    }),
     [PHOTO_DIRECTORY + SAMPLE_PHOTO_REF]: photo.uri,
   };
 }

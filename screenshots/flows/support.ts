@@ -2,7 +2,7 @@ import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import {createI18n} from '../../src/i18n/createI18n';
+import {getI18n} from '../../src/i18n/getI18n';
 import {test as previewTest} from '../../test/e2e/support/preview';
 import {NOW} from '../../test/support/builders';
 
@@ -23,7 +23,7 @@ const PUBLISHED_NAMES = [
 
 /** Provides `t` in the variant's language, and `saveScreenshot(name)`. The clock starts at `NOW`. */
 export const test = previewTest.extend({
-  t: ({locale}, provide) => provide(createI18n(locale.slice(0, 2)).t),
+  t: ({locale}, provide) => provide(getI18n(locale.slice(0, 2)).t),
 
   saveScreenshot: async ({page}, provide, {project}) => {
     await page.clock.setSystemTime(NOW);

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {sumAmountCents} from '../domain/money';
+import {filterOpenReceipts} from '../domain/wallet';
 import {useFormatters} from '../i18n/useFormatters';
 import type {Receipt} from '../types/receipt';
 import {FactRow} from './FactRow';
@@ -21,7 +22,7 @@ export function WalletFacts({
 }: WalletFactsProps): ReactNode {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
-  const openReceipts = receipts.filter(({status}) => status === 'open');
+  const openReceipts = filterOpenReceipts(receipts);
   const openCount = openReceipts.length;
 
   return (

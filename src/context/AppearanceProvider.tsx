@@ -1,9 +1,9 @@
-import {useCallback, useMemo, type ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {useColorScheme} from 'react-native';
 
 import {resolveLanguage} from '../domain/locale';
-import {createI18n} from '../i18n/createI18n';
+import {getI18n} from '../i18n/getI18n';
 import type {AppSettings} from '../types/settings';
 import {useServices} from './ServicesContext';
 import {ColorSchemeProvider} from './ThemeContext';
@@ -26,10 +26,9 @@ export function AppearanceProvider({
     useCallback(() => locale.getLanguageCodes(), [locale]),
   );
   const resolvedLanguage = resolveLanguage(language, deviceLanguageCodes);
-  const i18n = useMemo(() => createI18n(resolvedLanguage), [resolvedLanguage]);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nextProvider i18n={getI18n(resolvedLanguage)}>
       <ColorSchemeProvider scheme={theme === 'system' ? deviceScheme : theme}>
         {children}
       </ColorSchemeProvider>

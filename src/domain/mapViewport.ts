@@ -1,10 +1,12 @@
-import type {Coordinates, Size} from '../types/geometry';
-import type {MapContent} from '../types/map';
 import {
+  type Coordinates,
   getDistanceMeters,
-  getMetersPerLongitudeDegree,
-  METERS_PER_LATITUDE_DEGREE,
-} from './geo';
+  getLongitudeScale,
+  METERS_PER_DEGREE,
+} from '@bonparat/contract';
+
+import type {Size} from '../types/geometry';
+import type {MapContent} from '../types/map';
 
 // Leaves room for the pin, which rises above its coordinates.
 const EDGE_PADDING_DP = 56;
@@ -51,8 +53,9 @@ export function fitViewport(content: MapContent, size: Size): MapViewport {
   const points = getPointsToFit(content);
   const latExtent = getExtent(points.map(({lat}) => lat));
   const lngExtent = getExtent(points.map(({lng}) => lng));
-  const metersPerLngDegree = getMetersPerLongitudeDegree(latExtent.middle);
-  const heightMeters = latExtent.span * METERS_PER_LATITUDE_DEGREE;
+  const metersPerLngDegree =
+    METERS_PER_DEGREE * getLongitudeScale(latExtent.middle);
+  const heightMeters = latExtent.span * METERS_PER_DEGREE;
   const widthMeters = lngExtent.span * metersPerLngDegree;
   const metersPerDp = Math.max(
     MIN_METERS_PER_DP,
@@ -63,7 +66,7 @@ export function fitViewport(content: MapContent, size: Size): MapViewport {
     center: {lat: latExtent.middle, lng: lngExtent.middle},
     size,
     metersPerDp,
-    latSpan: (size.height * metersPerDp) / METERS_PER_LATITUDE_DEGREE,
+    latSpan: (size.height * metersPerDp) / METERS_PER_DEGREE,
     lngSpan: (size.width * metersPerDp) / metersPerLngDegree,
   };
 }

@@ -1,10 +1,10 @@
 import {
+  type Coordinates,
   MAX_PLACE_QUERY_LENGTH,
   MIN_PLACE_QUERY_LENGTH,
   type Place,
 } from '@bonparat/contract';
 
-import type {Coordinates} from '../types/geometry';
 import type {Store} from '../types/store';
 import {normalizeWhitespace, truncateText} from './text';
 

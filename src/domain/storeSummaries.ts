@@ -1,6 +1,7 @@
 import type {Receipt} from '../types/receipt';
 import type {Store} from '../types/store';
 import {sumAmountCents} from './money';
+import {filterOpenReceipts} from './wallet';
 
 export interface StoreSummary {
   store: Store;
@@ -14,7 +15,7 @@ export function summarizeStore(
   receipts: Receipt[],
 ): StoreSummary {
   const storeReceipts = receipts.filter(({storeId}) => storeId === store.id);
-  const openReceipts = storeReceipts.filter(({status}) => status === 'open');
+  const openReceipts = filterOpenReceipts(storeReceipts);
   return {
     store,
     openCount: openReceipts.length,

@@ -1,3 +1,4 @@
+import type {Receipt} from '../types/receipt';
 import type {Wallet, WalletRecords} from '../types/wallet';
 import {resolveCountry} from './locale';
 import {DEFAULT_APP_SETTINGS, DEFAULT_REMINDER_SETTINGS} from './recordSchemas';
@@ -25,6 +26,10 @@ export function hasRecords({
   return receipts.length + stores.length + pendingPhotos.length > 0;
 }
 
+export function filterOpenReceipts(receipts: Receipt[]): Receipt[] {
+  return receipts.filter(({status}) => status === 'open');
+}
+
 /** Returns each `photoRef` of `records` once, in their order. */
 export function collectPhotoRefs(
   records: readonly {photoRef: string | null}[],
@@ -42,8 +47,6 @@ export function exceedsStorageLimit({
   const byteCount = new TextEncoder().encode(
     JSON.stringify([receipts, stores, pendingPhotos]),
   ).length;
-  const openCount = receipts.filter(
-    receipt => receipt.status === 'open',
-  ).length;
+  const openCount = filterOpenReceipts(receipts).length;
   return byteCount + openCount * REDEMPTION_BYTES > MAX_RECORD_BYTES;
 }

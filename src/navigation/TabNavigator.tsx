@@ -51,7 +51,10 @@ export function TabNavigator({navigation}: RootScreenProps<'Tabs'>): ReactNode {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingHorizontal: 8,
+        },
       }}>
       <Tab.Screen
         name="Wallet"
@@ -98,7 +101,7 @@ const styles = StyleSheet.create({
     fontSize: 12,
     lineHeight: 16,
     letterSpacing: -0.2,
-    marginHorizontal: -5,
-    maxWidth: '120%',
+    marginHorizontal: -10,
+    maxWidth: '140%',
   },
 });

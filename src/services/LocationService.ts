@@ -1,4 +1,4 @@
-import type {Coordinates} from '../types/geometry';
+import type {Coordinates} from '@bonparat/contract';
 
 export interface LocationService {
   /** Never shows a system prompt. Approximate access counts as granted. */

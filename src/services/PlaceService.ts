@@ -1,6 +1,4 @@
-import type {Place} from '@bonparat/contract';
-
-import type {Coordinates} from '../types/geometry';
+import type {Coordinates, Place} from '@bonparat/contract';
 
 export interface PlaceService {
   /** Ranks by distance from `position`, if given. Rejects with a `BackendError`. */

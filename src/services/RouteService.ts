@@ -1,6 +1,4 @@
-import type {Route, TravelMode} from '@bonparat/contract';
-
-import type {Coordinates} from '../types/geometry';
+import type {Coordinates, Route, TravelMode} from '@bonparat/contract';
 
 export interface RouteRequest {
   origin: Coordinates | null;

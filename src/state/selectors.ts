@@ -5,6 +5,7 @@ import {
   groupReceiptsByStore,
   sortStoresByRecentUse,
 } from '../domain/storeGroups';
+import {collectPhotoRefs, filterOpenReceipts} from '../domain/wallet';
 import type {Receipt} from '../types/receipt';
 import type {Store} from '../types/store';
 import type {Wallet} from '../types/wallet';
@@ -31,8 +32,9 @@ export function selectStoreById(
   return state.stores.find(store => store.id === storeId) ?? null;
 }
 
-export const selectOpenReceipts = createSelector([selectReceipts], receipts =>
-  receipts.filter(receipt => receipt.status === 'open'),
+export const selectOpenReceipts = createSelector(
+  [selectReceipts],
+  filterOpenReceipts,
 );
 
 export const selectOpenBalanceCents = createSelector(
@@ -53,10 +55,6 @@ export const selectStoresByRecentUse = createSelector(
 /** Every `photoRef` that a receipt or a pending photo refers to. */
 export const selectPhotoRefs = createSelector(
   [selectReceipts, (state: Wallet) => state.pendingPhotos],
-  (receipts, pendingPhotos): ReadonlySet<string> =>
-    new Set(
-      [...receipts, ...pendingPhotos]
-        .map(({photoRef}) => photoRef)
-        .filter(photoRef => photoRef !== null),
-    ),
+  (receipts, pendingPhotos) =>
+    collectPhotoRefs([...receipts, ...pendingPhotos]),
 );

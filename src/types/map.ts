@@ -1,4 +1,4 @@
-import type {Coordinates} from './geometry';
+import type {Coordinates} from '@bonparat/contract';
 
 /** What a map draws and fits into its view. */
 export interface MapContent {

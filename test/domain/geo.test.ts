@@ -1,8 +1,6 @@
-import {
-  decodePolyline,
-  getDistanceMeters,
-  roundPosition,
-} from '../../src/domain/geo';
+import {getDistanceMeters} from '@bonparat/contract';
+
+import {decodePolyline, roundPosition} from '../../src/domain/geo';
 
 it('is within 1% of the great-circle distance from Hamburg to Vienna', () => {
   const meters = getDistanceMeters(

@@ -1,6 +1,6 @@
+import {getDistanceMeters} from '@bonparat/contract';
 import fc from 'fast-check';
 
-import {getDistanceMeters} from '../../src/domain/geo';
 import {
   fitViewport,
   getScaleMeters,

@@ -1,7 +1,7 @@
 import {useEffect, useImperativeHandle} from 'react';
 import {View} from 'react-native';
 
-export const CAPTURED_PHOTO_URI = 'file:///cache/captured.jpg';
+const CAPTURED_PHOTO_URI = 'file:///cache/captured.jpg';
 
 /** Exposes its props on a host view, so that a test can fire `frame` and `failure` events at it. */
 function FakeCameraView({ref, ...props}) {

@@ -1,4 +1,4 @@
-import {createI18n} from '../../src/i18n/createI18n';
+import {getI18n} from '../../src/i18n/getI18n';
 import {getTranslations} from '../../src/i18n/translations';
 
 /** Replaces each text in the tree with the sorted list of its placeholders. */
@@ -26,7 +26,7 @@ it.each([
 ])(
   'chooses the plural for %i without Intl.PluralRules',
   (count, expectedText) => {
-    expect(createI18n('de').t('common.openReceiptCount', {count})).toBe(
+    expect(getI18n('de').t('common.openReceiptCount', {count})).toBe(
       expectedText,
     );
   },
@@ -35,7 +35,7 @@ it.each([
 it('interpolates a value as plain text', () => {
   const amount = 'Nah & Frisch {{amount}} $t(common.back) $&';
 
-  expect(createI18n('en').t('wallet.redeemAmount', {amount})).toBe(
+  expect(getI18n('en').t('wallet.redeemAmount', {amount})).toBe(
     `Redeem ${amount}`,
   );
 });

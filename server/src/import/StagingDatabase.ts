@@ -1,6 +1,6 @@
+import {getLongitudeScale, METERS_PER_DEGREE} from '@bonparat/contract';
 import Database from 'libsql';
 
-import {getLongitudeScale, METERS_PER_DEGREE} from '../geometry';
 import type {AddressPoint, IndexedPlace} from '../places/indexFormat';
 import {getStreetKey} from '../places/terms';
 import type {ReportProgress} from './progress';

@@ -1,4 +1,5 @@
-import type {Coordinates} from '../geometry';
+import type {Coordinates} from '@bonparat/contract';
+
 import type {IndexedPlace} from '../places/indexFormat';
 
 export const SHOP_TYPES = [

@@ -1,7 +1,7 @@
 import {pathToFileURL} from 'node:url';
+import {type Coordinates, getLongitudeScale} from '@bonparat/contract';
 import Database from 'libsql';
 
-import {type Coordinates, getLongitudeScale} from '../geometry';
 import {
   type AddressPoint,
   getMinPlaceId,

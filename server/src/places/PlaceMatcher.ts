@@ -1,4 +1,5 @@
-import type {Coordinates} from '../geometry';
+import type {Coordinates} from '@bonparat/contract';
+
 import {type IndexedPlace, PLACE_KINDS} from './indexFormat';
 import {
   buildAddressExpressions,

@@ -1,4 +1,4 @@
-import type {Coordinates} from '../geometry';
+import type {Coordinates} from '@bonparat/contract';
 
 /** Increment when the schema or the terms change, so that an old index is refused. */
 export const INDEX_VERSION = 1;

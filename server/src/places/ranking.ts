@@ -1,4 +1,5 @@
-import {type Coordinates, getDistanceMeters} from '../geometry';
+import {type Coordinates, getDistanceMeters} from '@bonparat/contract';
+
 import {getHouseNumberCost} from './houseNumbers';
 import type {AddressPoint, IndexedPlace} from './indexFormat';
 import {

@@ -1,6 +1,5 @@
-import type {Place} from '@bonparat/contract';
+import type {Coordinates, Place} from '@bonparat/contract';
 
-import type {Coordinates} from '../geometry';
 import {hasAddress, hasShopName, type PlaceMatch} from './matchPlace';
 import type {PlaceIndex} from './PlaceIndex';
 import {PlaceMatcher} from './PlaceMatcher';

@@ -1,8 +1,6 @@
-import type {Route, TravelMode} from '@bonparat/contract';
+import type {Coordinates, Route, TravelMode} from '@bonparat/contract';
 import type {Actor, Query} from '@valhallajs/valhallajs';
 import {z} from 'zod';
-
-import type {Coordinates} from '../geometry';
 
 interface RouteRequest {
   origin: Coordinates;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {it} from 'node:test';
+import {getDistanceMeters} from '@bonparat/contract';
 import fc from 'fast-check';
 
-import {getDistanceMeters} from '../../src/geometry';
 import {buildSearch, createHouse, createShop} from '../support/testSearch';
 
 it('finds the nearest of more branches than one query scans', async () => {

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, it} from 'node:test';
-import {TRAVEL_MODES} from '@bonparat/contract';
+import {
+  type Coordinates,
+  getDistanceMeters,
+  TRAVEL_MODES,
+} from '@bonparat/contract';
 import polyline from '@mapbox/polyline';
 import type {FastifyInstance} from 'fastify';
 
 import {SAMPLE_SHOPS, SHOPPER_POSITION} from '../../../dev/town/landmarks';
-import {type Coordinates, getDistanceMeters} from '../../src/geometry';
 import {buildTestApp, buildTownData, closeTestApps} from '../support/testApp';
 
 const [REWE] = SAMPLE_SHOPS;

@@ -1,6 +1,7 @@
+import type {Coordinates} from '@bonparat/contract';
+
 import {createTemporaryDirectory} from '../../../dev/server/temporaryDirectory';
 import {getPlaceIndexPath} from '../../src/geoData';
-import type {Coordinates} from '../../src/geometry';
 import {buildPlaceIndex} from '../../src/import/buildPlaceIndex';
 import {PlaceIndex} from '../../src/places/PlaceIndex';
 import {searchPlaces} from '../../src/places/searchPlaces';

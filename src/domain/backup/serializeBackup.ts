@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import type {Wallet, WalletRecords} from '../../types/wallet';
-import {collectPhotoRefs} from '../wallet';
+import {collectPhotoRefs, filterOpenReceipts} from '../wallet';
 import {
   BACKUP_APP_NAME,
   BACKUP_VERSION,
@@ -19,7 +19,7 @@ export function listBackupPhotoRefs({
   receipts,
   pendingPhotos,
 }: WalletRecords): string[] {
-  const openReceipts = receipts.filter(({status}) => status === 'open');
+  const openReceipts = filterOpenReceipts(receipts);
   return [
     ...collectPhotoRefs([
       ...pendingPhotos,

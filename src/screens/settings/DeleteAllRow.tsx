@@ -7,7 +7,7 @@ import {ListRow} from '../../components/ListRow';
 import {showToast} from '../../components/Toast';
 import {useServices} from '../../context/ServicesContext';
 import {resolveLanguage} from '../../domain/locale';
-import {createI18n} from '../../i18n/createI18n';
+import {getI18n} from '../../i18n/getI18n';
 import {useFormatters} from '../../i18n/useFormatters';
 import {deleteAllData} from '../../state/backup/deleteAllData';
 import {useAppDispatch, useAppSelector} from '../../state/hooks';
@@ -30,9 +30,7 @@ export function DeleteAllRow(): ReactNode {
   async function handleConfirm(): Promise<void> {
     const isDeleted = await dispatch(deleteAllData());
     // The language setting is deleted too, while `t` is still bound to it.
-    const i18n = createI18n(
-      resolveLanguage('system', locale.getLanguageCodes()),
-    );
+    const i18n = getI18n(resolveLanguage('system', locale.getLanguageCodes()));
     showToast({
       message: i18n.t(`settings.deleteAll.${isDeleted ? 'done' : 'failed'}`),
       isError: !isDeleted,

@@ -1,10 +1,9 @@
-import type {Place} from '@bonparat/contract';
+import type {Coordinates, Place} from '@bonparat/contract';
 import {useMemo} from 'react';
 
 import {useServices} from '../../context/ServicesContext';
 import {roundPosition} from '../../domain/geo';
 import {getPlaceQuery} from '../../domain/storeLocation';
-import type {Coordinates} from '../../types/geometry';
 import {useBackendRequest, type BackendRequest} from './useBackendRequest';
 
 const DEBOUNCE_MS = 300;

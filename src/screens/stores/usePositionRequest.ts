@@ -1,8 +1,8 @@
+import type {Coordinates} from '@bonparat/contract';
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import {useServices} from '../../context/ServicesContext';
 import type {LocationService} from '../../services/LocationService';
-import type {Coordinates} from '../../types/geometry';
 
 type PositionFailure = 'denied' | 'unavailable' | 'cancelled';
 

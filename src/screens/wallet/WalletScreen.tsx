@@ -24,7 +24,6 @@ function WalletHeader(): ReactNode {
     <>
       <BalanceCard />
       <PendingPhotosCard />
-      <ReminderOfferCard />
     </>
   );
 }
@@ -65,6 +64,7 @@ export function WalletScreen(): ReactNode {
         maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={WalletHeader}
         ListEmptyComponent={WalletEmptyState}
+        ListFooterComponent={ReminderOfferCard}
         contentContainerStyle={styles.content}
       />
       <AddButton

@@ -1,10 +1,10 @@
+import type {Coordinates} from '@bonparat/contract';
 import {useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {Marker, Polyline, type LatLng} from 'react-native-maps';
 
 import {useMapViewport} from '../../components/map/useMapViewport';
 import {useColors, useScheme} from '../../context/ThemeContext';
-import type {Coordinates} from '../../types/geometry';
 import type {MapContent} from '../../types/map';
 
 const ANIMATION_DURATION_MS = 300;

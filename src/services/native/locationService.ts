@@ -1,6 +1,6 @@
+import type {Coordinates} from '@bonparat/contract';
 import Geolocation from '@react-native-community/geolocation';
 
-import type {Coordinates} from '../../types/geometry';
 import type {LocationService} from '../LocationService';
 import {
   hasLocationPermission,

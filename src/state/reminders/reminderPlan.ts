@@ -5,7 +5,7 @@ import type {
   ReminderPlan,
   ReminderTrigger,
 } from '../../domain/reminderTriggers';
-import {createI18n} from '../../i18n/createI18n';
+import {getI18n} from '../../i18n/getI18n';
 import type {LocaleService} from '../../services/LocaleService';
 import type {Language} from '../../types/settings';
 import type {Wallet} from '../../types/wallet';
@@ -25,7 +25,7 @@ export function getReminderContent(
   language: Language,
   balanceCents: number | null,
 ): ReminderContent {
-  const {t} = createI18n(language);
+  const {t} = getI18n(language);
   return {
     language,
     title: t('reminders.notification.title'),
@@ -36,7 +36,7 @@ export function getReminderContent(
 }
 
 export function getChannelName(language: Language): string {
-  return createI18n(language).t('reminders.notification.channelName');
+  return getI18n(language).t('reminders.notification.channelName');
 }
 
 export function getPlanFromWallet(

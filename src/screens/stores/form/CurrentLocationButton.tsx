@@ -1,10 +1,10 @@
+import type {Coordinates} from '@bonparat/contract';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {AppButton} from '../../../components/AppButton';
 import {Notice} from '../../../components/Notice';
-import type {Coordinates} from '../../../types/geometry';
 import {InlineProgress} from '../InlineProgress';
 import {LocationDeniedNotice} from '../LocationDeniedNotice';
 import {usePositionRequest} from '../usePositionRequest';

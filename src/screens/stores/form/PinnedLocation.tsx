@@ -1,3 +1,4 @@
+import type {Coordinates} from '@bonparat/contract';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,7 +10,6 @@ import {IconButton} from '../../../components/IconButton';
 import {useColors} from '../../../context/ThemeContext';
 import type {StoreLocation} from '../../../domain/storeLocation';
 import {INPUT_RADIUS} from '../../../theme/metrics';
-import type {Coordinates} from '../../../types/geometry';
 import {MiniMap} from '../MiniMap';
 import {OpenStreetMapCredit} from '../OpenStreetMapCredit';
 import {useDraftColorHex} from './useDraftColorHex';

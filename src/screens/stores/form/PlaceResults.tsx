@@ -1,4 +1,8 @@
-import type {Place} from '@bonparat/contract';
+import {
+  type Coordinates,
+  getDistanceMeters,
+  type Place,
+} from '@bonparat/contract';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -6,11 +10,9 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
 import {useColors} from '../../../context/ThemeContext';
-import {getDistanceMeters} from '../../../domain/geo';
 import {getShopName} from '../../../domain/storeLocation';
 import {formatDistance} from '../../../domain/travel';
 import {useFormatters} from '../../../i18n/useFormatters';
-import type {Coordinates} from '../../../types/geometry';
 import {joinParts} from '../../../utils/joinParts';
 import {OpenStreetMapCredit} from '../OpenStreetMapCredit';
 

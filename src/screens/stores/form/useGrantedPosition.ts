@@ -1,7 +1,7 @@
+import type {Coordinates} from '@bonparat/contract';
 import {useEffect, useState} from 'react';
 
 import {useServices} from '../../../context/ServicesContext';
-import type {Coordinates} from '../../../types/geometry';
 
 /** Reads the position once if the permission is already granted. Never shows a prompt. */
 export function useGrantedPosition(): Coordinates | null {

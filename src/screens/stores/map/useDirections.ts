@@ -1,9 +1,8 @@
-import type {Place, Route, TravelMode} from '@bonparat/contract';
+import type {Coordinates, Place, Route, TravelMode} from '@bonparat/contract';
 import {useMemo, useState} from 'react';
 
 import {useServices} from '../../../context/ServicesContext';
 import {getCoordinates} from '../../../domain/storeLocation';
-import type {Coordinates} from '../../../types/geometry';
 import type {Store} from '../../../types/store';
 import {useBackendRequest, type BackendRequest} from '../useBackendRequest';
 import {usePlaceSearch} from '../usePlaceSearch';

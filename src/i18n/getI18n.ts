@@ -9,7 +9,7 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(language: Language): i18n {
+function createI18n(language: Language): i18n {
   const instance = createInstance();
   instance.init({
     lng: language,
@@ -19,4 +19,14 @@ export function createI18n(language: Language): i18n {
     interpolation: {escapeValue: false},
   });
   return instance;
+}
+
+const INSTANCES: Record<Language, i18n> = {
+  de: createI18n('de'),
+  en: createI18n('en'),
+};
+
+/** Each language has its own instance, so that code without a UI can translate without changing any state. */
+export function getI18n(language: Language): i18n {
+  return INSTANCES[language];
 }

@@ -10,8 +10,9 @@ export function getLongitudeScale(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 
-/** Returns the equirectangular distance, which is accurate enough to rank places. */
+/** Returns the equirectangular distance, which is within 1% across Germany and Austria. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
-  const eastDegrees = (to.lng - from.lng) * getLongitudeScale(from.lat);
+  const eastDegrees =
+    (to.lng - from.lng) * getLongitudeScale((from.lat + to.lat) / 2);
   return Math.hypot(to.lat - from.lat, eastDegrees) * METERS_PER_DEGREE;
 }
