@@ -23,7 +23,9 @@ import {useCodeDrawing} from './useCodeDrawing';
 // The digits, the controls and the facts.
 const HEIGHT_BELOW_CODE = 200;
 // The first line of digits. The rest scrolls, because a long code needs the height more.
-const COMPACT_HEIGHT_BELOW_CODE = 20;
+const COMPACT_HEIGHT_BELOW_CODE = 28;
+// The photo takes every drag, so the button that leads back to the code must be in view.
+const MIN_HEIGHT_BELOW_PHOTO = 104;
 
 interface RedeemContentProps {
   receipt: Receipt;
@@ -45,6 +47,10 @@ export function RedeemContent({
       viewport.height -
       (isCompact ? COMPACT_HEIGHT_BELOW_CODE : HEIGHT_BELOW_CODE),
   };
+  const photoHeight = Math.min(
+    bounds.height,
+    viewport.height - MIN_HEIGHT_BELOW_PHOTO,
+  );
   const receiptCode = useMemo(() => getReceiptCode(receipt), [receipt]);
   const codeDrawing = useCodeDrawing(receiptCode, bounds);
   const [photoReceiptId, setPhotoReceiptId] = useState<string | null>(null);
@@ -71,7 +77,10 @@ export function RedeemContent({
         </View>
       )}
       {!isCodeShown && photoRef !== null && (
-        <ZoomablePhoto photoRef={photoRef} size={bounds} />
+        <ZoomablePhoto
+          photoRef={photoRef}
+          size={{width: bounds.width, height: photoHeight}}
+        />
       )}
       {receiptCode === null && photoRef === null && (
         <EmptyState

@@ -41,10 +41,12 @@ export function StoreCard({
           ', ',
         )}
         accessibilityHint={t('stores.editTitle')}
-        onPress={onEdit}>
-        <StoreHeader store={store} subtitle={locationText}>
-          <Icon name="chevron-right" color="secondaryText" />
-        </StoreHeader>
+        onPress={onEdit}
+        style={styles.row}>
+        <View style={styles.header}>
+          <StoreHeader store={store} subtitle={locationText} />
+        </View>
+        <Icon name="chevron-right" color="secondaryText" />
       </Touchable>
       <View style={styles.footer}>
         <View aria-hidden style={styles.balance}>
@@ -63,6 +65,8 @@ export function StoreCard({
 }
 
 const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: CARD_PADDING},
+  header: {flex: 1},
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
