@@ -17,6 +17,10 @@ export function getMedian(values: number[]): number {
   return getQuantile(values, 0.5);
 }
 
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampNumber(
+  value: number,
+  minimum: number,
+  maximum: number,
+): number {
   return Math.min(Math.max(value, minimum), maximum);
 }

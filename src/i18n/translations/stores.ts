@@ -10,6 +10,8 @@ const en = {
   },
   name: 'Name',
   namePlaceholder: 'Name of the store',
+  nameExists:
+    'You already have a store with this name. Add an address to tell the branches apart.',
   suggestion: 'Suggestion: {{name}}',
   color: 'Color',
   colorCode: 'Color code',
@@ -90,6 +92,8 @@ const de: typeof en = {
   },
   name: 'Name',
   namePlaceholder: 'Name des Markts',
+  nameExists:
+    'Du hast schon einen Markt mit diesem Namen. Mit einer Adresse kannst du die Filialen unterscheiden.',
   suggestion: 'Vorschlag: {{name}}',
   color: 'Farbe',
   colorCode: 'Farbcode',

@@ -46,15 +46,15 @@ function mergeIntoCurrentWallet(
 /** Lets the user pick a file, and changes nothing. Resolves with null if the user cancels. */
 export function previewImport(): AppThunk<Promise<ImportPreview | null>> {
   return async (dispatch, _getState, {documents, photoFiles}) => {
-    const document = await documents.pickDocument();
-    if (document === null) {
+    const pickedDocument = await documents.pickDocument();
+    if (pickedDocument === null) {
       return null;
     }
-    if (document.byteCount > MAX_BACKUP_BYTES) {
+    if (pickedDocument.byteCount > MAX_BACKUP_BYTES) {
       throw new ImportError('fileTooLarge');
     }
     const backup = parseBackup(
-      await document.readText(),
+      await pickedDocument.readText(),
       () => `${uuid.v4()}.jpg`,
     );
     const localPhotoRefs = new Set(await photoFiles.listPhotoRefs());

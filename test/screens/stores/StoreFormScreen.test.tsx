@@ -37,6 +37,33 @@ it('selects the preset of a typed color code', async () => {
   expect(screen.getByRole('radio', {name: 'Purple'})).toBeChecked();
 });
 
+it('takes the color of a chain whose name is typed in full', async () => {
+  await renderNewStoreForm();
+
+  await enterText('Name', 'Edeka');
+
+  expect(screen.getByRole('radio', {name: 'Yellow'})).toBeChecked();
+});
+
+it('keeps a chosen color when a chain name is typed', async () => {
+  await renderNewStoreForm();
+  await enterText('Color code', '8e24aa');
+
+  await enterText('Name', 'Edeka');
+
+  expect(screen.getByRole('radio', {name: 'Purple'})).toBeChecked();
+});
+
+it('suggests an address for a second store with the same name', async () => {
+  await renderApp({stores: [buildLocatedStore({name: 'REWE'})]});
+  await openManualForm();
+  await pressButton('New store');
+
+  await enterText('Name', 'rewe');
+
+  expect(screen.getByText(/tell the branches apart/)).toBeOnTheScreen();
+});
+
 it('takes the name and color of a suggested chain', async () => {
   const services = await renderNewStoreForm();
   await enterText('Name', 'ede');

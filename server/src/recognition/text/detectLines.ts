@@ -9,7 +9,7 @@ import {
 import type {GrayImage} from '../image/GrayImage';
 import {normalizeContrast} from '../image/normalizeContrast';
 import {sampleRegion, toSourcePoint} from '../image/sampleRegion';
-import {clamp, getMedian} from '../numbers';
+import {clampNumber, getMedian} from '../numbers';
 import {findComponents} from './findComponents';
 import {fitLineBoxes, type LineLayout} from './fitLineBoxes';
 import {type Model, runModel} from './models';
@@ -30,7 +30,7 @@ function getScaleForArea(region: Box, area: number): number {
 
 function roundSide(side: number): number {
   const rounded = Math.round(side / SIDE_MULTIPLE) * SIDE_MULTIPLE;
-  return clamp(rounded, SIDE_MULTIPLE, MAX_SIDE);
+  return clampNumber(rounded, SIDE_MULTIPLE, MAX_SIDE);
 }
 
 /** Finds the text lines, and looks again at their region when they are rotated or small. */

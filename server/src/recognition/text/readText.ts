@@ -1,6 +1,6 @@
 import {type Box, flipBox, padBox} from '../image/geometry';
 import type {GrayImage} from '../image/GrayImage';
-import {clamp, getMean, getMedian} from '../numbers';
+import {clampNumber, getMean, getMedian} from '../numbers';
 import {detectLines} from './detectLines';
 import {groupRows} from './groupRows';
 import type {TextModels} from './models';
@@ -120,7 +120,7 @@ export async function readText(
 
   // The first lines reveal the orientation of the page and the width of its font.
   const probe = await readProbe(readLines, boxes.slice(0, PROBE_LINE_COUNT));
-  const widthScale = clamp(
+  const widthScale = clampNumber(
     pass.characterWidth / getMedian(probe.lines.map(getCharacterWidth)),
     MIN_WIDTH_SCALE,
     MAX_WIDTH_SCALE,

@@ -2,7 +2,7 @@ import type {Box} from '../image/geometry';
 import type {GrayImage} from '../image/GrayImage';
 import {normalizeContrast} from '../image/normalizeContrast';
 import {sampleRegion} from '../image/sampleRegion';
-import {clamp} from '../numbers';
+import {clampNumber} from '../numbers';
 import {decodeCtc} from './decodeCtc';
 import {runModel, type TextModels} from './models';
 import type {TextLine} from './TextLine';
@@ -18,7 +18,7 @@ const CONTRAST = {tileSize: 24, minContrast: 0.3, whitePoint: 1};
 
 function getInputWidth(box: Box, widthScale: number): number {
   const width = (box.width / box.height) * LINE_HEIGHT * widthScale;
-  return clamp(width, MIN_LINE_WIDTH, MAX_LINE_WIDTH);
+  return clampNumber(width, MIN_LINE_WIDTH, MAX_LINE_WIDTH);
 }
 
 /** Groups boxes of similar input width, which keeps the padding small. */

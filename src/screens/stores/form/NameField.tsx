@@ -1,4 +1,4 @@
-import type {Chain} from '@bonparat/contract';
+import {foldText, type Chain} from '@bonparat/contract';
 import {useState, type ReactNode} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -28,6 +28,11 @@ export function NameField({autoFocus}: NameFieldProps): ReactNode {
   const {value: name, error, onChange} = useStoreField('name');
   const colorHex = useDraftColorHex();
   const country = useAppSelector(state => state.appSettings.country);
+  const isNameTaken = useAppSelector(
+    state =>
+      name !== formState.defaultValues?.name &&
+      state.stores.some(store => foldText(store.name) === foldText(name)),
+  );
   const [isTyped, setIsTyped] = useState(false);
   const chains = isTyped || name === '' ? suggestChains(name, country) : [];
 
@@ -48,7 +53,10 @@ export function NameField({autoFocus}: NameFieldProps): ReactNode {
   }
 
   return (
-    <Field label={t('stores.name')} error={error}>
+    <Field
+      label={t('stores.name')}
+      error={error}
+      hint={isNameTaken ? t('stores.nameExists') : undefined}>
       <View style={styles.row}>
         <StoreAvatar
           store={{name: name.trim(), colorHex}}
