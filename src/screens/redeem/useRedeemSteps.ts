@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
 import {DOUBLE_TAP_INTERVAL_MS} from '../../components/DoubleTapGuard';
 import {useServices} from '../../context/ServicesContext';
-import {useAppDispatch} from '../../state/hooks';
+import {useAppDispatch, useAppSelector} from '../../state/hooks';
 import {redeemReceipt, reopenReceipt} from '../../state/receiptThunks';
+import {selectReceiptById} from '../../state/selectors';
 import type {Receipt} from '../../types/receipt';
 import {useReceiptActions} from '../receipt/useReceiptActions';
 
@@ -27,6 +28,9 @@ export function useRedeemSteps(receiptIds: string[]): RedeemSteps {
   const [lastRedeemed, setLastRedeemed] = useState<Receipt | null>(null);
   const lastTapTimeRef = useRef(0);
   const isLast = index === receiptIds.length - 1;
+  const status = useAppSelector(
+    state => selectReceiptById(state, receiptIds[index])?.status,
+  );
 
   // A toast could cover the next code, so it waits until the screen closes.
   useEffect(() => {
@@ -50,6 +54,18 @@ export function useRedeemSteps(receiptIds: string[]): RedeemSteps {
       navigation.goBack();
     }
   }
+
+  // The edit form, which opens from "No code stored", can redeem the receipt too.
+  const skipIfRedeemed = useEffectEvent(() => {
+    if (status === 'redeemed') {
+      advanceStep();
+    }
+  });
+
+  useEffect(
+    () => navigation.addListener('focus', () => skipIfRedeemed()),
+    [navigation],
+  );
 
   return {
     index,

@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildReceipt, buildStore} from '../../support/builders';
-import {getBalance, pressButton} from '../../support/interactions';
+import {
+  getBalance,
+  pressButton,
+  pressControl,
+} from '../../support/interactions';
 import {chooseFromRowMenu} from '../../support/receiptFlows';
 import {advanceTime, getStoredWallet, renderApp} from '../../support/renderApp';
 
@@ -11,6 +15,12 @@ async function renderRedeemView(wallet) {
   const services = await renderApp(wallet);
   await pressButton(/^Redeem €/);
   return services;
+}
+
+async function redeemInEditForm() {
+  await pressButton('Edit');
+  await pressControl('radio', 'Redeemed');
+  await pressButton('Save');
 }
 
 function getRedeemedAmounts(services) {
@@ -79,6 +89,14 @@ describe('one receipt', () => {
       expect(screen.getByRole('img', PHOTO)).toBeOnTheScreen();
     },
   );
+
+  it('returns to the Wallet once it is redeemed in the edit form', async () => {
+    await renderRedeemView({receipts: [buildReceipt()]});
+
+    await redeemInEditForm();
+
+    expect(getBalance()).toHaveTextContent('€0.00');
+  });
 
   it('stays open in the wallet after Close', async () => {
     await renderRedeemView({receipts: [buildReceipt()]});
@@ -150,6 +168,14 @@ describe('the receipts of a store', () => {
     await pressButton('Undo');
 
     expect(getRedeemedAmounts(services)).toEqual([]);
+  });
+
+  it('advance past one that is redeemed in the edit form', async () => {
+    await renderRedeemView({receipts});
+
+    await redeemInEditForm();
+
+    expect(screen.getByText('Receipt 2 of 3')).toBeOnTheScreen();
   });
 
   it('are never covered by an earlier toast', async () => {
