@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {StoreAvatar} from '../../components/StoreAvatar';
@@ -10,7 +9,7 @@ import {getRedemptionTime} from '../../domain/history';
 import {useFormatters} from '../../i18n/useFormatters';
 import {useAppSelector} from '../../state/hooks';
 import {selectStoreById} from '../../state/selectors';
-import {CARD_PADDING} from '../../theme/metrics';
+import {RECEIPT_ROW_STYLE} from '../../theme/metrics';
 import type {Receipt} from '../../types/receipt';
 import {joinParts} from '../../utils/joinParts';
 import {AmountLine} from './AmountLine';
@@ -47,7 +46,7 @@ export function RedeemedReceiptRow({
         ', ',
       )}
       onPress={() => onPress(receipt)}
-      style={styles.row}>
+      style={RECEIPT_ROW_STYLE}>
       <StoreAvatar store={store} />
       <AmountLine amountCents={receipt.amountCents} color="success">
         <AppText variant="bodyMedium">{storeName}</AppText>
@@ -58,14 +57,3 @@ export function RedeemedReceiptRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: CARD_PADDING,
-    paddingVertical: 10,
-  },
-});

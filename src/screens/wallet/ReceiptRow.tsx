@@ -9,7 +9,7 @@ import {Touchable} from '../../components/Touchable';
 import {formatDate} from '../../domain/dates';
 import {getReceiptAge} from '../../domain/receiptAge';
 import {useFormatters} from '../../i18n/useFormatters';
-import {CARD_PADDING} from '../../theme/metrics';
+import {RECEIPT_ROW_STYLE} from '../../theme/metrics';
 import type {Receipt} from '../../types/receipt';
 import type {Store} from '../../types/store';
 import {joinParts} from '../../utils/joinParts';
@@ -82,7 +82,7 @@ export function ReceiptRow({
           items: menuItems,
         })
       }
-      style={styles.row}>
+      style={RECEIPT_ROW_STYLE}>
       <View style={styles.texts}>
         <AppText variant="bodyMedium">{date}</AppText>
         <AgeLine age={age} countText={itemCount} />
@@ -93,13 +93,5 @@ export function ReceiptRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: CARD_PADDING,
-    paddingVertical: 10,
-  },
   texts: {flex: 1},
 });
